@@ -1,0 +1,42 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { isLiveInProject } from './conditions';
+import type { Reader } from './database';
+import { selectPartSummaries, type PartSummary } from './partSummaries';
+import { aggregateParts } from './partTotals';
+import { findLiveRecord, getRecordColumns } from './readRecords';
+import { sumPartAggregates, type PartTotals } from '../domain/partTotals';
+import type { Donor } from '../domain/records';
+import { donors, parts } from './schema/recordTables';
+
+export interface DonorWithPartCount extends Donor {
+  partCount: number;
+}
+
+export interface DonorDetail {
+  donor: Donor;
+  totals: PartTotals;
+  parts: PartSummary[];
+}
+
+export function listDonors({ orm }: Reader, projectId: string): Promise<DonorWithPartCount[]> {
+  return orm
+    .select({
+      ...getRecordColumns(donors),
+      partCount: orm.$count(parts, and(eq(parts.donorId, donors.id), isNull(parts.deletedAt))),
+    })
+    .from(donors)
+    .where(isLiveInProject(donors, projectId))
+    .orderBy(donors.sortKey, donors.createdAt);
+}
+
+export async function findDonorDetail(reader: Reader, donorId: string, partLimit: number): Promise<DonorDetail | null> {
+  const donor = await findLiveRecord(reader, 'donor', donorId);
+  if (!donor) return null;
+  const where = and(eq(parts.donorId, donorId), isLiveInProject(parts, donor.projectId));
+  return {
+    donor,
+    totals: sumPartAggregates(await aggregateParts(reader, where)),
+    parts: await selectPartSummaries(reader, { where, limit: partLimit }),
+  };
+}

@@ -1,0 +1,23 @@
+import { isLiveInAnyProject } from './conditions';
+import type { Reader } from './database';
+import { aggregateParts } from './partTotals';
+import { listProjects } from './projects';
+import { groupByKey } from '../domain/collections';
+import { sumPartAggregates, type PartTotals } from '../domain/partTotals';
+import type { Project } from '../domain/records';
+import { parts } from './schema/recordTables';
+
+/** What a card on the Builds screen shows. */
+export interface ProjectSummary {
+  project: Project;
+  totals: PartTotals;
+}
+
+export async function listProjectSummaries(reader: Reader): Promise<ProjectSummary[]> {
+  const projects = await listProjects(reader);
+  const aggregates = groupByKey(
+    await aggregateParts(reader, isLiveInAnyProject(parts)),
+    (aggregate) => aggregate.projectId,
+  );
+  return projects.map((project) => ({ project, totals: sumPartAggregates(aggregates.get(project.id) ?? []) }));
+}

@@ -1,0 +1,51 @@
+import { and, eq } from 'drizzle-orm';
+
+import { isOneOf } from './conditions';
+import type { Transaction } from './database';
+import { replaceRows } from './recordRows';
+import type { RecordType } from '../domain/records';
+import { RECORD_TABLES } from './schema/recordTables';
+import { tombstones } from './schema/syncTables';
+
+// An id has either a row in its record table or a tombstone, never both.
+
+export interface TombstoneVersion {
+  id: string;
+  updatedAt: string;
+  changeId: string;
+}
+
+/** Deletes the rows of `versions` and stores their tombstones. */
+export async function storeTombstones(
+  transaction: Transaction,
+  type: RecordType,
+  versions: TombstoneVersion[],
+): Promise<void> {
+  if (versions.length === 0) return;
+  const table = RECORD_TABLES[type];
+  await transaction.orm.delete(table).where(
+    isOneOf(
+      table.id,
+      versions.map((version) => version.id),
+    ),
+  );
+  await replaceRows(
+    transaction,
+    tombstones,
+    versions.map((version) => ({ ...version, type })),
+  );
+  transaction.changedTypes.add(type);
+}
+
+/** Deletes and returns the tombstones of `ids`, before records with those ids are stored again. */
+export async function takeTombstones(
+  transaction: Transaction,
+  type: RecordType,
+  ids: string[],
+): Promise<TombstoneVersion[]> {
+  if (ids.length === 0) return [];
+  return transaction.orm
+    .delete(tombstones)
+    .where(and(eq(tombstones.type, type), isOneOf(tombstones.id, ids)))
+    .returning();
+}

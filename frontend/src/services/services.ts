@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+import type { Clock } from './clock';
+import type { DatePickerProps } from './datePicker';
+import type { Haptics } from './haptics';
+import type { SqlConnection } from './sqlConnection';
+import type { DeviceLocale } from '../domain/settings';
+
+/** Every device capability that the app uses. The entry point passes one of these to `App`. */
+export interface Services {
+  openConnection: () => Promise<SqlConnection>;
+  clock: Clock;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  locale: DeviceLocale;
+  haptics: Haptics;
+  DatePicker: ComponentType<DatePickerProps>;
+}
