@@ -1,0 +1,25 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+
+import { useBottomInset } from './FloatingButton';
+import { useLayout } from '../hooks/useLayout';
+import { useAppTheme } from '../theme/themes';
+
+/** FlashList anchors the first visible row by default, which would scroll past new and filtered-in rows. */
+export const NO_SCROLL_ANCHOR = { disabled: true };
+
+/** A screen's virtualized list. Its last row scrolls clear of the floating button. */
+export function List<Item>(listProps: FlashListProps<Item>) {
+  const { sizes, spacing } = useAppTheme();
+  const { contentPadding } = useLayout();
+  const paddingBottom = useBottomInset() + sizes.touchTarget + spacing.large + spacing.huge;
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      onEndReachedThreshold={1}
+      contentContainerStyle={{ paddingHorizontal: contentPadding, paddingTop: spacing.medium, paddingBottom }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { IconSquare } from './IconSquare';
+import { RECORD_ICONS } from './recordIcons';
+import type { TypedRecord } from '../domain/records';
+
+/** The leading picture of a row in a list of mixed record types. */
+export function RecordThumbnail({ target }: { target: TypedRecord }) {
+  return <IconSquare icon={RECORD_ICONS[target.type]} size="thumbnail" />;
+}
