@@ -1,0 +1,20 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { Portal } from 'react-native-paper';
+
+import { RootStack } from './RootStack';
+import { MessageBar } from '../components/MessageBar';
+import { useAppTheme } from '../theme/themes';
+
+export function AppNavigation() {
+  const { colors, dark } = useAppTheme();
+  const navigationTheme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } };
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      {/* A host inside the container gives sheets access to navigation. */}
+      <Portal.Host>
+        <RootStack />
+      </Portal.Host>
+      <MessageBar />
+    </NavigationContainer>
+  );
+}

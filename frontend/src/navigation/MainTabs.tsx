@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+
+import type { MainTabParams } from './routeTypes';
+import { TabBar, type TabDefinition } from './TabBar';
+import { BuildsScreen } from '../screens/projects/BuildsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+
+const Tabs = createBottomTabNavigator<MainTabParams>();
+
+const MAIN_TABS: (TabDefinition<keyof MainTabParams> & { TabScreen: ComponentType })[] = [
+  { name: 'Builds', icon: 'car-sport-outline', activeIcon: 'car-sport', TabScreen: BuildsScreen },
+  { name: 'Search', icon: 'search-outline', activeIcon: 'search', TabScreen: SearchScreen },
+  { name: 'Settings', icon: 'settings-outline', activeIcon: 'settings', TabScreen: SettingsScreen },
+];
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={MAIN_TABS} />}>
+      {MAIN_TABS.map(({ name, TabScreen }) => (
+        <Tabs.Screen key={name} name={name} component={TabScreen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
