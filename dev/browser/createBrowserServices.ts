@@ -1,0 +1,30 @@
+import { systemClock } from '@fendertag/frontend/src/services/clock';
+import { readDeviceLocale } from '@fendertag/frontend/src/services/device/deviceLocale';
+import { openSqliteConnection } from '@fendertag/frontend/src/services/device/sqliteConnection';
+import type { Services } from '@fendertag/frontend/src/services/services';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { previewParams, readScenario, readSettingOverrides } from './previewUrl';
+import { traceConnection } from './traceConnection';
+import { getStorageName } from '../scenarios/scenario';
+import { withScenario } from '../scenarios/withScenario';
+
+export function createBrowserServices(): Services {
+  const scenario = readScenario();
+  const storageName = getStorageName(scenario);
+
+  async function openConnection() {
+    const connection = await openSqliteConnection(`${storageName}.db`);
+    return previewParams.has('traceSql') ? traceConnection(connection) : connection;
+  }
+
+  const services: Services = {
+    openConnection,
+    clock: systemClock,
+    generateId: () => crypto.randomUUID(),
+    locale: readDeviceLocale(),
+    haptics: { signalSuccess() {}, signalError() {} },
+    DatePicker: BrowserDatePicker,
+  };
+  return withScenario(services, scenario, readSettingOverrides());
+}

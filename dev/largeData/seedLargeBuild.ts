@@ -1,0 +1,20 @@
+import type { Transaction } from '@fendertag/frontend/src/db/database';
+import { createProject } from '@fendertag/frontend/src/db/projects';
+import { updateSettings } from '@fendertag/frontend/src/db/settings';
+import type { Services } from '@fendertag/frontend/src/services/services';
+
+import { seedLargeParts } from './largeParts';
+import { createRandom } from './random';
+import { RAMBLER_BUILD } from '../sampleData/ramblerBuild';
+import type { Scenario } from '../scenarios/scenario';
+
+export async function seedLargeBuild(
+  transaction: Transaction,
+  services: Services,
+  parameters: Scenario['parameters'],
+): Promise<void> {
+  const random = createRandom(parameters.seed ?? 1);
+  const { id: projectId } = await createProject(transaction, { ...RAMBLER_BUILD.project, name: 'Large build' });
+  await seedLargeParts(transaction, projectId, parameters.partCount ?? 5000, random);
+  await updateSettings(transaction, { activeProjectId: projectId });
+}

@@ -1,0 +1,35 @@
+import { openDatabase, type Transaction } from '@fendertag/frontend/src/db/database';
+import { defineLocalValue } from '@fendertag/frontend/src/db/localValues';
+import { updateSettings } from '@fendertag/frontend/src/db/settings';
+import type { Settings } from '@fendertag/frontend/src/domain/settings';
+import type { Services } from '@fendertag/frontend/src/services/services';
+
+import type { Scenario } from './scenario';
+import { seedLargeBuild } from '../largeData/seedLargeBuild';
+import { seedSampleBuilds } from '../sampleData/seedSampleBuilds';
+
+const seededFlag = defineLocalValue<boolean>('isScenarioSeeded');
+
+async function seedScenario(transaction: Transaction, scenario: Scenario, services: Services): Promise<void> {
+  if (await seededFlag.read(transaction)) return;
+  if (scenario.name === 'sample') await seedSampleBuilds(transaction, services);
+  if (scenario.name === 'large') await seedLargeBuild(transaction, services, scenario.parameters);
+  await seededFlag.write(transaction, true);
+}
+
+/** Returns `services` with a database that receives the scenario's records once, and `settings` at every start. */
+export function withScenario(services: Services, scenario: Scenario, settings: Partial<Settings> = {}): Services {
+  async function openConnection() {
+    const connection = await services.openConnection();
+    const database = await openDatabase({ ...services, openConnection: async () => connection });
+    await database.write(
+      async (transaction) => {
+        await seedScenario(transaction, scenario, services);
+        if (Object.keys(settings).length > 0) await updateSettings(transaction, settings);
+      },
+      { skipTierLimits: true },
+    );
+    return connection;
+  }
+  return { ...services, openConnection };
+}
