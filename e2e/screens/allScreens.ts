@@ -1,0 +1,3 @@
+import { CORE_SCREENS } from './coreScreens';
+
+export const ALL_SCREENS = [...CORE_SCREENS];

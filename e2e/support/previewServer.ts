@@ -1,0 +1,17 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+const PREVIEW_DIRECTORY = 'dev/dist';
+
+/** Serves the output of `npm run build:preview` on a free loopback port. */
+export async function startPreviewServer() {
+  if (!existsSync(PREVIEW_DIRECTORY))
+    throw new Error(`${PREVIEW_DIRECTORY} is missing; run "npm run build:preview" first`);
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true, etag: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, stopServer: () => void server.close() };
+}
