@@ -24,6 +24,7 @@ export function createBrowserServices(): Services {
     generateId: () => crypto.randomUUID(),
     locale: readDeviceLocale(),
     haptics: { signalSuccess() {}, signalError() {} },
+    openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     DatePicker: BrowserDatePicker,
   };
   return withScenario(services, scenario, readSettingOverrides());

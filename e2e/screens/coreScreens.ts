@@ -1,26 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import type { ScreenState } from './screenState';
-import { createProject, fillFields, getButton, getVisibleText, openTab, pressButtons } from '../support/interactions';
-
-const SAMPLE_PROJECT = /Red Rambler/;
-const FRESH_INSTALL = { scenario: 'empty', tier: 'pro' };
+import {
+  createEmptyProjectState,
+  createSampleState,
+  FRESH_INSTALL,
+  SAMPLE_PROJECT,
+  type ScreenState,
+} from './screenState';
+import { fillFields, getButton, getVisibleText, openTab, pressButtons } from '../support/interactions';
 
 async function openTrash(page: Page) {
   await openTab(page, 'Settings');
   await pressButtons(page, /^Trash/);
-}
-
-function createEmptyProjectState(name: string, route: string, ...buttonNames: (string | RegExp)[]): ScreenState {
-  async function openScreen(page: Page) {
-    await createProject(page);
-    await pressButtons(page, ...buttonNames);
-  }
-  return { name, route, params: FRESH_INSTALL, open: openScreen };
-}
-
-function createSampleState(name: string, route: string, ...buttonNames: (string | RegExp)[]): ScreenState {
-  return { name, route, open: (page) => pressButtons(page, ...buttonNames) };
 }
 
 export const CORE_SCREENS: ScreenState[] = [

@@ -11,6 +11,7 @@ export function createFakeServices({ connection, clock }: TestDatabase) {
     generateId: randomUUID,
     locale: { languageTag: 'en-US', regionCode: 'US', decimalSeparator: '.', currency: 'USD', usesUsUnits: true },
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
+    openSystemSettings: jest.fn(async () => {}),
     DatePicker: FakeDatePicker,
   } satisfies Services;
 }

@@ -13,6 +13,8 @@ import { useAppTheme } from '../theme/themes';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** For a sheet that a stray touch must not close. */
+  ignoresBackdropPress?: boolean;
   children: ReactNode;
 }
 
@@ -31,7 +33,7 @@ function useAndroidBackButton(onPress: () => void): void {
   }, []);
 }
 
-function SheetSurface({ title, onClose, children }: SheetProps) {
+function SheetSurface({ title, onClose, ignoresBackdropPress, children }: SheetProps) {
   const styles = useStyles();
   const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -47,7 +49,7 @@ function SheetSurface({ title, onClose, children }: SheetProps) {
       onAccessibilityEscape={onClose}
       style={[styles.overlay, { paddingTop: insets.top + spacing.large }]}
     >
-      <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden disabled={ignoresBackdropPress} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
         aria-label={title}

@@ -14,5 +14,7 @@ export interface Services {
   generateId: () => string;
   locale: DeviceLocale;
   haptics: Haptics;
+  /** Opens this app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings: () => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }

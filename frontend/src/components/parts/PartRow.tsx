@@ -26,7 +26,7 @@ interface PartRowProps {
   onLongPress?: (partId: string) => void;
 }
 
-function describeOrigin({ donor, partNumber, supplier, box }: PartSummary): string {
+export function describePartOrigin({ donor, partNumber, supplier, box }: PartSummary): string {
   return donor ? joinDetails(formatVehicleName(donor), box?.name) : joinDetails(partNumber, box?.name ?? supplier);
 }
 
@@ -46,7 +46,7 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       title={part.quantity === 1 ? part.name : `${part.name} × ${formatNumber(part.quantity)}`}
-      subtitle={isSingleColumn ? statusText : describeOrigin(part)}
+      subtitle={isSingleColumn ? statusText : describePartOrigin(part)}
       leading={isSelected === undefined ? <PartThumbnail part={part} /> : <SelectionMark isSelected={isSelected} />}
       trailing={
         <VerticalStack gap="tiny" style={styles.trailing}>

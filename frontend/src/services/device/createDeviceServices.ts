@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
 
 import { systemClock } from '../clock';
 import type { Services } from '../services';
@@ -15,6 +16,7 @@ export function createDeviceServices(storageName = 'fendertag'): Services {
     generateId: randomUUID,
     locale: readDeviceLocale(),
     haptics: deviceHaptics,
+    openSystemSettings: openSettings,
     DatePicker: DeviceDatePicker,
   };
 }
