@@ -4,6 +4,13 @@ import { openSqliteConnection } from '@fendertag/frontend/src/services/device/sq
 import type { Services } from '@fendertag/frontend/src/services/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserImportServices } from './groups/importServices';
+import { createBrowserPhotoServices } from './groups/photoServices';
+import { createBrowserPrintServices } from './groups/printServices';
+import { createBrowserProServices } from './groups/proServices';
+import { createBrowserReminderServices } from './groups/reminderServices';
+import { createBrowserSyncServices } from './groups/syncServices';
+import { createBrowserSystemServices } from './groups/systemServices';
 import { previewParams, readScenario, readSettingOverrides } from './previewUrl';
 import { traceConnection } from './traceConnection';
 import { getStorageName } from '../scenarios/scenario';
@@ -26,6 +33,13 @@ export function createBrowserServices(): Services {
     haptics: { signalSuccess() {}, signalError() {} },
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     DatePicker: BrowserDatePicker,
+    ...createBrowserPhotoServices(storageName),
+    ...createBrowserProServices(storageName),
+    ...createBrowserPrintServices(storageName),
+    ...createBrowserReminderServices(storageName),
+    ...createBrowserImportServices(storageName),
+    ...createBrowserSyncServices(storageName),
+    ...createBrowserSystemServices(storageName),
   };
   return withScenario(services, scenario, readSettingOverrides());
 }

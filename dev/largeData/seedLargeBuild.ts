@@ -3,7 +3,11 @@ import { createProject } from '@fendertag/frontend/src/db/projects';
 import { updateSettings } from '@fendertag/frontend/src/db/settings';
 import type { Services } from '@fendertag/frontend/src/services/services';
 
+import { seedLargeBoxes } from './largeBoxes';
 import { seedLargeParts } from './largeParts';
+import { seedLargePhotos } from './largePhotos';
+import { seedLargePlanning } from './largePlanning';
+import { seedLargeWiring } from './largeWiring';
 import { createRandom } from './random';
 import { RAMBLER_BUILD } from '../sampleData/ramblerBuild';
 import type { Scenario } from '../scenarios/scenario';
@@ -15,6 +19,11 @@ export async function seedLargeBuild(
 ): Promise<void> {
   const random = createRandom(parameters.seed ?? 1);
   const { id: projectId } = await createProject(transaction, { ...RAMBLER_BUILD.project, name: 'Large build' });
-  await seedLargeParts(transaction, projectId, parameters.partCount ?? 5000, random);
+  const parts = await seedLargeParts(transaction, projectId, parameters.partCount ?? 5000, random);
+  const context = { transaction, services, parameters, random, projectId, parts };
+  await seedLargeBoxes(context);
+  await seedLargeWiring(context);
+  await seedLargePlanning(context);
+  await seedLargePhotos(context);
   await updateSettings(transaction, { activeProjectId: projectId });
 }

@@ -1,4 +1,5 @@
 import { openDatabase, type Transaction } from '@fendertag/frontend/src/db/database';
+import { cachedEntitlement } from '@fendertag/frontend/src/db/entitlement';
 import { defineLocalValue } from '@fendertag/frontend/src/db/localValues';
 import { updateSettings } from '@fendertag/frontend/src/db/settings';
 import type { Settings } from '@fendertag/frontend/src/domain/settings';
@@ -14,6 +15,12 @@ async function seedScenario(transaction: Transaction, scenario: Scenario, servic
   if (await seededFlag.read(transaction)) return;
   if (scenario.name === 'sample') await seedSampleBuilds(transaction, services);
   if (scenario.name === 'large') await seedLargeBuild(transaction, services, scenario.parameters);
+  await cachedEntitlement.write(transaction, {
+    tier: 'pro',
+    trialEndsAt: null,
+    productId: null,
+    verifiedAt: transaction.now.toISOString(),
+  });
   await seededFlag.write(transaction, true);
 }
 

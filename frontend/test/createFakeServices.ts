@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { FakeDatePicker } from './fakes/FakeDatePicker';
+import { createFakeImportServices } from './groups/importServices';
+import { createFakePhotoServices } from './groups/photoServices';
+import { createFakePrintServices } from './groups/printServices';
+import { createFakeProServices } from './groups/proServices';
+import { createFakeReminderServices } from './groups/reminderServices';
+import { createFakeSyncServices } from './groups/syncServices';
+import { createFakeSystemServices } from './groups/systemServices';
 import type { TestDatabase } from './testDatabase';
 import type { Services } from '../src/services/services';
 
-export function createFakeServices({ connection, clock }: TestDatabase) {
+export function createFakeServices(database: TestDatabase) {
+  const { connection, clock } = database;
   return {
     openConnection: async () => connection,
     clock,
@@ -13,5 +21,12 @@ export function createFakeServices({ connection, clock }: TestDatabase) {
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
     openSystemSettings: jest.fn(async () => {}),
     DatePicker: FakeDatePicker,
+    ...createFakePhotoServices(database),
+    ...createFakeProServices(database),
+    ...createFakePrintServices(database),
+    ...createFakeReminderServices(database),
+    ...createFakeImportServices(database),
+    ...createFakeSyncServices(database),
+    ...createFakeSystemServices(database),
   } satisfies Services;
 }

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Portal } from 'react-native-paper';
 
 import { RootStack } from './RootStack';
+import { BackgroundTasks } from '../components/BackgroundTasks';
 import { MessageBar } from '../components/MessageBar';
 import { useAppTheme } from '../theme/themes';
 
@@ -15,6 +16,7 @@ export function AppNavigation() {
         <RootStack />
       </Portal.Host>
       <MessageBar />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

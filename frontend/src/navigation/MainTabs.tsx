@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { MainTabParams } from './routeTypes';
 import { TabBar, type TabDefinition } from './TabBar';
 import { BuildsScreen } from '../screens/projects/BuildsScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator<MainTabParams>();
 const MAIN_TABS: (TabDefinition<keyof MainTabParams> & { TabScreen: ComponentType })[] = [
   { name: 'Builds', icon: 'car-sport-outline', activeIcon: 'car-sport', TabScreen: BuildsScreen },
   { name: 'Search', icon: 'search-outline', activeIcon: 'search', TabScreen: SearchScreen },
+  { name: 'Reminders', icon: 'alarm-outline', activeIcon: 'alarm', TabScreen: RemindersScreen },
   { name: 'Settings', icon: 'settings-outline', activeIcon: 'settings', TabScreen: SettingsScreen },
 ];
 

@@ -3,13 +3,23 @@ import type { ComponentType } from 'react';
 
 import type { ProjectTabParams, ProjectTabProps, ScreenProps } from './routeTypes';
 import { TabBar, type TabDefinition } from './TabBar';
+import { BoardScreen } from '../screens/board/BoardScreen';
+import { BoxesScreen } from '../screens/boxes/BoxesScreen';
+import { ClearanceScreen } from '../screens/clearance/ClearanceScreen';
 import { PartsScreen } from '../screens/parts/PartsScreen';
+import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { ProjectHomeScreen } from '../screens/projects/ProjectHomeScreen';
+import { WiringScreen } from '../screens/wiring/WiringScreen';
 
 const Tabs = createBottomTabNavigator<ProjectTabParams>();
 
 const PROJECT_TABS: (TabDefinition<keyof ProjectTabParams> & { TabScreen: ComponentType<ProjectTabProps> })[] = [
   { name: 'Parts', icon: 'construct-outline', activeIcon: 'construct', TabScreen: PartsScreen },
+  { name: 'Photos', icon: 'images-outline', activeIcon: 'images', TabScreen: PhotosScreen },
+  { name: 'Wiring', icon: 'git-network-outline', activeIcon: 'git-network', TabScreen: WiringScreen },
+  { name: 'Clearance', icon: 'resize-outline', activeIcon: 'resize', TabScreen: ClearanceScreen },
+  { name: 'Boxes', icon: 'cube-outline', activeIcon: 'cube', TabScreen: BoxesScreen },
+  { name: 'Board', icon: 'clipboard-outline', activeIcon: 'clipboard', TabScreen: BoardScreen },
 ];
 
 export function ProjectTabs({ route }: ScreenProps<'ProjectHome'>) {

@@ -1,7 +1,12 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-
 import { MainTabs } from './MainTabs';
 import { ProjectTabs } from './ProjectTabs';
+import { boxRoutes } from './routes/boxRoutes';
+import { importRoutes } from './routes/importRoutes';
+import { photoRoutes } from './routes/photoRoutes';
+import { planningRoutes } from './routes/planningRoutes';
+import { proRoutes } from './routes/proRoutes';
+import { syncRoutes } from './routes/syncRoutes';
+import { wiringRoutes } from './routes/wiringRoutes';
 import type { RootStackParams } from './routeTypes';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { DonorDetailScreen } from '../screens/donors/DonorDetailScreen';
@@ -30,8 +35,14 @@ export function RootStack() {
       <Stack.Screen name="DonorDetail" component={DonorDetailScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
 
-      {/* Forms are not native modals, which on iOS would cover the sheets and messages of the portal host. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+      {photoRoutes}
+      {proRoutes}
+      {boxRoutes}
+      {wiringRoutes}
+      {planningRoutes}
+      {importRoutes}
+      {syncRoutes}
+      <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
         <Stack.Screen name="PartForm" component={PartFormScreen} />
         <Stack.Screen name="ModificationForm" component={ModificationFormScreen} />

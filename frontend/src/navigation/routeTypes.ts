@@ -1,14 +1,28 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BoxRouteParams } from './routes/boxRouteTypes';
+import type { ImportRouteParams } from './routes/importRouteTypes';
+import type { PhotoRouteParams } from './routes/photoRouteTypes';
+import type { PlanningRouteParams } from './routes/planningRouteTypes';
+import type { ProRouteParams } from './routes/proRouteTypes';
+import type { SyncRouteParams } from './routes/syncRouteTypes';
+import type { WiringRouteParams } from './routes/wiringRouteTypes';
+
 export type MainTabParams = {
   Builds: undefined;
   Search: undefined;
+  Reminders: undefined;
   Settings: undefined;
 };
 
 export type ProjectTabParams = {
   Parts: undefined;
+  Photos: undefined;
+  Wiring: undefined;
+  Clearance: undefined;
+  Boxes: undefined;
+  Board: undefined;
 };
 
 export type RootStackParams = {
@@ -33,7 +47,13 @@ export type RootStackParams = {
   DonorDetail: { donorId: string };
   DonorForm: { projectId: string; donorId?: string };
   Trash: undefined;
-};
+} & PhotoRouteParams &
+  ProRouteParams &
+  BoxRouteParams &
+  WiringRouteParams &
+  PlanningRouteParams &
+  ImportRouteParams &
+  SyncRouteParams;
 
 export type ScreenProps<Route extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Route>;
 

@@ -18,6 +18,12 @@ export function ProjectMenu({ project }: { project: Project }) {
   }
 
   const items: MenuItem[] = [
+    { label: 'Export', icon: 'share-outline', onPress: () => navigation.navigate('Export', { projectId }) },
+    {
+      label: 'Import parts',
+      icon: 'download-outline',
+      onPress: () => navigation.navigate('ImportParts', { projectId }),
+    },
     { label: 'Build history', icon: 'time-outline', onPress: () => navigation.navigate('BuildHistory', { projectId }) },
     { label: 'Categories', icon: 'albums-outline', onPress: () => navigation.navigate('Categories', { projectId }) },
     { label: 'Edit', icon: 'create-outline', onPress: () => navigation.navigate('ProjectForm', { projectId }) },

@@ -7,6 +7,7 @@ import { List } from '../../components/List';
 import { NotesSection } from '../../components/NotesSection';
 import { PartMenu } from '../../components/parts/PartMenu';
 import { PartOverview } from '../../components/parts/PartOverview';
+import { PartUsageSection } from '../../components/parts/PartUsageSection';
 import { DeletedState, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -44,6 +45,7 @@ export function PartDetailScreen({ route, navigation }: ScreenProps<'PartDetail'
                     <SectionHeader title="Modification history" />
                   </>
                 }
+                ListFooterComponent={<PartUsageSection part={detail.part} />}
                 renderItem={({ item, index }) => (
                   <HistoryRow
                     entry={item}

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../components/Row';
 import { BrandScreen, ScrollContent } from '../../components/Screen';
+import { BackupSettings } from '../../components/settings/BackupSettings';
+import { DisplaySettings } from '../../components/settings/DisplaySettings';
+import { ProSettings } from '../../components/settings/ProSettings';
 import { SettingsSection } from '../../components/settings/SettingsSection';
+import { SyncSettings } from '../../components/settings/SyncSettings';
 import { UnitSettings } from '../../components/settings/UnitSettings';
 
 export function SettingsScreen() {
@@ -10,7 +14,11 @@ export function SettingsScreen() {
   return (
     <BrandScreen overline="Fendertag" title="Settings">
       <ScrollContent>
+        <ProSettings />
+        <DisplaySettings />
         <UnitSettings />
+        <SyncSettings />
+        <BackupSettings />
         <SettingsSection title="Your data">
           <Row
             icon="trash-outline"

@@ -1,0 +1,5 @@
+import type { SystemServices } from '@fendertag/frontend/src/services/groups/systemServices';
+
+export function createBrowserSystemServices(_storageName: string): SystemServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { LargeContext } from './largeContext';
+
+export async function seedLargeWiring(_context: LargeContext): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { SampleContext } from './sampleTypes';
+
+export async function seedSamplePhotos(_context: SampleContext): Promise<void> {}

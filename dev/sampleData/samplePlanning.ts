@@ -1,0 +1,3 @@
+import type { SampleContext } from './sampleTypes';
+
+export async function seedSamplePlanning(_context: SampleContext): Promise<void> {}

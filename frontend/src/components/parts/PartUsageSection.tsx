@@ -1,0 +1,5 @@
+import type { Part } from '../../domain/records';
+
+export function PartUsageSection(_props: { part: Part }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisplaySettings() {
+  return null;
+}

@@ -1,0 +1,4 @@
+export type BoxRouteParams = {
+  BoxDetail: { boxId: string };
+  Export: { projectId: string };
+};

@@ -1,0 +1,3 @@
+export type ImportRouteParams = {
+  ImportParts: { projectId: string };
+};

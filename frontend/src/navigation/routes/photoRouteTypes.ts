@@ -1,0 +1,4 @@
+export type PhotoRouteParams = {
+  PhotoFolder: { projectId: string; folderId: string };
+  PhotoViewer: { photoId: string };
+};

@@ -1,0 +1,5 @@
+import type { ProReason } from '../../domain/tierLimits';
+
+export type ProRouteParams = {
+  Pro: { reason?: ProReason };
+};

@@ -1,0 +1,3 @@
+export type WiringRouteParams = {
+  Diagram: { diagramId: string; focusedRecordId?: string };
+};

@@ -1,0 +1,5 @@
+import type { ProjectTabProps } from '../../navigation/routeTypes';
+
+export function ClearanceScreen(_props: ProjectTabProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ProjectTabProps } from '../../navigation/routeTypes';
+
+export function WiringScreen(_props: ProjectTabProps) {
+  return null;
+}

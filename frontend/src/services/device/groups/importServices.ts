@@ -1,0 +1,5 @@
+import type { ImportServices } from '../../groups/importServices';
+
+export function createDeviceImportServices(_storageName: string): ImportServices {
+  return {};
+}

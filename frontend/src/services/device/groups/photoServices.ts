@@ -1,0 +1,5 @@
+import type { PhotoServices } from '../../groups/photoServices';
+
+export function createDevicePhotoServices(_storageName: string): PhotoServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ProServices } from '../../groups/proServices';
+
+export function createDeviceProServices(_storageName: string): ProServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../../groups/reminderServices';
+
+export function createDeviceReminderServices(_storageName: string): ReminderServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemServices } from '../../groups/systemServices';
+
+export function createDeviceSystemServices(_storageName: string): SystemServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TestDatabase } from '../testDatabase';
+
+export function createFakeProServices(_database: TestDatabase) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TestDatabase } from '../testDatabase';
+
+export function createFakeSyncServices(_database: TestDatabase) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TestDatabase } from '../testDatabase';
+
+export function createFakeSystemServices(_database: TestDatabase) {
+  return {};
+}
