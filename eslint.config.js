@@ -35,9 +35,9 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'parent', 'sibling'],
           pathGroups: [{ pattern: '@fendertag/**', group: 'external' }],
-          'newlines-between': 'always',
+          'newlines-between': 'ignore',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

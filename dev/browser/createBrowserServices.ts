@@ -3,6 +3,8 @@ import { readDeviceLocale } from '@fendertag/frontend/src/services/device/device
 import { openSqliteConnection } from '@fendertag/frontend/src/services/device/sqliteConnection';
 import type { Services } from '@fendertag/frontend/src/services/services';
 
+import { getStorageName } from '../scenarios/scenario';
+import { withScenario } from '../scenarios/withScenario';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserImportServices } from './groups/importServices';
 import { createBrowserPhotoServices } from './groups/photoServices';
@@ -13,8 +15,6 @@ import { createBrowserSyncServices } from './groups/syncServices';
 import { createBrowserSystemServices } from './groups/systemServices';
 import { previewParams, readScenario, readSettingOverrides } from './previewUrl';
 import { traceConnection } from './traceConnection';
-import { getStorageName } from '../scenarios/scenario';
-import { withScenario } from '../scenarios/withScenario';
 
 export function createBrowserServices(): Services {
   const scenario = readScenario();

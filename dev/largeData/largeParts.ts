@@ -5,8 +5,8 @@ import { createRecords } from '@fendertag/frontend/src/db/saveRecords';
 import { PART_STATUSES } from '@fendertag/frontend/src/domain/partStatus';
 import type { FieldsOf, Part } from '@fendertag/frontend/src/domain/records';
 
-import type { Random } from './random';
 import { RAMBLER_BUILD } from '../sampleData/ramblerBuild';
+import type { Random } from './random';
 
 const POSITIONS = 'Front Rear Left Right Upper Lower Inner Outer'.split(' ');
 const ASSEMBLIES =

@@ -3,14 +3,14 @@ import { createProject } from '@fendertag/frontend/src/db/projects';
 import { updateSettings } from '@fendertag/frontend/src/db/settings';
 import type { Services } from '@fendertag/frontend/src/services/services';
 
+import { RAMBLER_BUILD } from '../sampleData/ramblerBuild';
+import type { Scenario } from '../scenarios/scenario';
 import { seedLargeBoxes } from './largeBoxes';
 import { seedLargeParts } from './largeParts';
 import { seedLargePhotos } from './largePhotos';
 import { seedLargePlanning } from './largePlanning';
 import { seedLargeWiring } from './largeWiring';
 import { createRandom } from './random';
-import { RAMBLER_BUILD } from '../sampleData/ramblerBuild';
-import type { Scenario } from '../scenarios/scenario';
 
 export async function seedLargeBuild(
   transaction: Transaction,

@@ -5,9 +5,9 @@ import { updateSettings } from '@fendertag/frontend/src/db/settings';
 import type { Settings } from '@fendertag/frontend/src/domain/settings';
 import type { Services } from '@fendertag/frontend/src/services/services';
 
-import type { Scenario } from './scenario';
 import { seedLargeBuild } from '../largeData/seedLargeBuild';
 import { seedSampleBuilds } from '../sampleData/seedSampleBuilds';
+import type { Scenario } from './scenario';
 
 const seededFlag = defineLocalValue<boolean>('isScenarioSeeded');
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { fillFields, getButton, getVisibleText, openTab, pressButtons } from '../support/interactions';
 import {
   createEmptyProjectState,
   createSampleState,
@@ -7,7 +8,6 @@ import {
   SAMPLE_PROJECT,
   type ScreenState,
 } from './screenState';
-import { fillFields, getButton, getVisibleText, openTab, pressButtons } from '../support/interactions';
 
 async function openTrash(page: Page) {
   await openTab(page, 'Settings');

@@ -1,11 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { App } from './App';
 import { createFakeServices } from '../test/createFakeServices';
 import { insertProject } from '../test/factories';
 import { pressButton } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 import { createTestDatabase } from '../test/testDatabase';
+import { App } from './App';
 
 test('a fresh install invites the first build', async () => {
   await renderApp(await createTestDatabase({ tier: 'free' }));

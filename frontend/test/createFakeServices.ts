@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Services } from '../src/services/services';
 import { FakeDatePicker } from './fakes/FakeDatePicker';
 import { createFakeImportServices } from './groups/importServices';
 import { createFakePhotoServices } from './groups/photoServices';
@@ -9,7 +10,6 @@ import { createFakeReminderServices } from './groups/reminderServices';
 import { createFakeSyncServices } from './groups/syncServices';
 import { createFakeSystemServices } from './groups/systemServices';
 import type { TestDatabase } from './testDatabase';
-import type { Services } from '../src/services/services';
 
 export function createFakeServices(database: TestDatabase) {
   const { connection, clock } = database;

@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { App } from '../src/App';
+import type { Services } from '../src/services/services';
 import { createFakeServices } from './createFakeServices';
 import { flushUpdates } from './interactions';
 import type { TestDatabase } from './testDatabase';
-import { App } from '../src/App';
-import type { Services } from '../src/services/services';
 
 /**
  * Starts the app on `database`, with the real navigator and fake services, and waits for the tab bar.

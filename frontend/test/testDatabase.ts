@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { FakeClock } from './fakes/FakeClock';
-import { createNodeConnection } from './nodeConnection';
 import { openDatabase } from '../src/db/database';
 import { cachedEntitlement } from '../src/db/entitlement';
 import type { Tier } from '../src/domain/entitlement';
+import { FakeClock } from './fakes/FakeClock';
+import { createNodeConnection } from './nodeConnection';
 
 /** Opens a migrated in-memory database, on Pro unless `tier` says otherwise. */
 export async function createTestDatabase({ tier = 'pro' }: { tier?: Exclude<Tier, 'trial'> } = {}) {

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { createStyles } from '../theme/createStyles';
 import { TONES, type Tone } from '../theme/palettes';
 import { useAppTheme } from '../theme/themes';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 /** A status pill, led by a dot or by `icon`. */
 export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }) {

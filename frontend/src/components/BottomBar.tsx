@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Button, type ButtonProps } from './Button';
-import { useBottomInset } from './FloatingButton';
 import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { useAppTheme } from '../theme/themes';
+import { Button, type ButtonProps } from './Button';
+import { useBottomInset } from './FloatingButton';
 
 type BarAction = Omit<ButtonProps, 'style'>;
 

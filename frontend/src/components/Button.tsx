@@ -1,12 +1,12 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { createStyles } from '../theme/createStyles';
 import type { ColorName } from '../theme/palettes';
 import { useAppTheme } from '../theme/themes';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
+import { createStyles } from '../theme/createStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useLayout } from '../hooks/useLayout';
-import { createStyles } from '../theme/createStyles';
 
 interface ChipProps {
   label: string;

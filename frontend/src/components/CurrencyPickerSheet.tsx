@@ -1,6 +1,6 @@
-import { PickerSheet } from './PickerSheet';
 import { CURRENCIES } from '../domain/currencies';
 import { useServices } from '../hooks/useServices';
+import { PickerSheet } from './PickerSheet';
 
 interface CurrencyPickerSheetProps {
   selectedCode: string;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { createStyles } from '../theme/createStyles';
 
 interface EmptyStateProps {
   icon: IconName;

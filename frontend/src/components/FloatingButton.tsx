@@ -2,10 +2,10 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, type ButtonAction } from './Button';
 import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { useAppTheme } from '../theme/themes';
+import { Button, type ButtonAction } from './Button';
 
 /** The height of the system's bottom bar, or 0 inside a tab, where the tab bar already clears it. */
 export function useBottomInset(): number {

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
+import type { ColorName } from '../theme/palettes';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { createStyles } from '../theme/createStyles';
-import type { ColorName } from '../theme/palettes';
 
 interface IconButtonProps {
   icon: IconName;

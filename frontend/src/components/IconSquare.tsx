@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { createStyles } from '../theme/createStyles';
 import { TONES, type Tone } from '../theme/palettes';
 import { useAppTheme } from '../theme/themes';
+import { Icon, type IconName } from './Icon';
 
 interface IconSquareProps {
   icon: IconName;

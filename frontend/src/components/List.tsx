@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 
-import { useBottomInset } from './FloatingButton';
 import { useLayout } from '../hooks/useLayout';
 import { useAppTheme } from '../theme/themes';
+import { useBottomInset } from './FloatingButton';
 
 /** FlashList anchors the first visible row by default, which would scroll past new and filtered-in rows. */
 export const NO_SCROLL_ANCHOR = { disabled: true };

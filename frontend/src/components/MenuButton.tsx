@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import type { ColorName } from '../theme/palettes';
 import { IconButton } from './IconButton';
 import { MenuSheet, type MenuItem } from './MenuSheet';
-import type { ColorName } from '../theme/palettes';
 
 interface MenuButtonProps {
   /** The accessibility label, such as "Part menu". */

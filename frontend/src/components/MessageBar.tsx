@@ -3,12 +3,12 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useLayout } from '../hooks/useLayout';
 import { dismissMessage, useMessageStore, type Message } from '../store/messageStore';
 import { createStyles } from '../theme/createStyles';
 import { useAppTheme } from '../theme/themes';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const ACTION_DURATION_MS = 8000;
 const MIN_DURATION_MS = 2500;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Tag } from './Badge';
-import { Text, type TextProps } from './Text';
 import { HIDDEN_MONEY_TEXT, type Money } from '../domain/money';
 import { useFormatters } from '../hooks/useFormatters';
+import { Tag } from './Badge';
+import { Text, type TextProps } from './Text';
 
 /** A standalone amount or total. Hidden, it gets an icon so that "•••" does not look like a menu button. */
 export function MoneyText({ amounts, ...textProps }: { amounts: Money[] } & Omit<TextProps, 'children'>) {

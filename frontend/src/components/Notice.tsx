@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
+import { TONES, type Tone } from '../theme/palettes';
+import { useAppTheme } from '../theme/themes';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { HorizontalStack } from './Stack';
 import { Text } from './Text';
-import { createStyles } from '../theme/createStyles';
-import { TONES, type Tone } from '../theme/palettes';
-import { useAppTheme } from '../theme/themes';
 
 interface NoticeProps {
   message: string;

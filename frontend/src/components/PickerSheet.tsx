@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
+import { matchesSearchQuery } from '../domain/searchText';
+import { createStyles } from '../theme/createStyles';
 import { Button } from './Button';
 import { Row, type RowProps } from './Row';
 import { SearchField } from './SearchField';
 import { SelectionMark } from './SelectionMark';
 import { Sheet, SheetSection } from './Sheet';
 import { Text } from './Text';
-import { matchesSearchQuery } from '../domain/searchText';
-import { createStyles } from '../theme/createStyles';
 
 export interface PickerOption<Value> extends Pick<RowProps, 'icon' | 'leading'> {
   value: Value;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import type { Progress } from '../domain/progress';
+import { createStyles } from '../theme/createStyles';
 import { Button } from './Button';
 import { Sheet, SheetSection } from './Sheet';
 import { Text } from './Text';
-import type { Progress } from '../domain/progress';
-import { createStyles } from '../theme/createStyles';
 
 export function ProgressBar({ fraction }: { fraction: number }) {
   const styles = useStyles();

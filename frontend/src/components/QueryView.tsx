@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { EmptyState } from './EmptyState';
 import type { QueryState } from '../hooks/useDatabaseQuery';
 import { createStyles } from '../theme/createStyles';
+import { EmptyState } from './EmptyState';
 
 /** Most reads finish within this delay, so the spinner does not flash. */
 const SPINNER_DELAY_MS = 200;

@@ -1,6 +1,6 @@
+import type { TypedRecord } from '../domain/records';
 import { IconSquare } from './IconSquare';
 import { RECORD_ICONS } from './recordIcons';
-import type { TypedRecord } from '../domain/records';
 
 /** The leading picture of a row in a list of mixed record types. */
 export function RecordThumbnail({ target }: { target: TypedRecord }) {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
+import type { Tone } from '../theme/palettes';
 import { Icon, type IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { createStyles } from '../theme/createStyles';
-import type { Tone } from '../theme/palettes';
 
 export interface RowProps extends Pick<
   TouchableProps,

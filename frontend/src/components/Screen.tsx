@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset } from './FloatingButton';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { useAppTheme } from '../theme/themes';
+import { useBottomInset } from './FloatingButton';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface ScreenProps {
   title: string;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
 import { Button, type ButtonAction } from './Button';
 import { Text } from './Text';
-import { createStyles } from '../theme/createStyles';
 
 interface SectionHeaderProps {
   title: string;

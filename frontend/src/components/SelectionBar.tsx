@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
+import { useFormatters } from '../hooks/useFormatters';
+import { createStyles } from '../theme/createStyles';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { HorizontalStack } from './Stack';
 import { Text } from './Text';
 import { Toolbar, type ToolbarItem } from './Toolbar';
-import { useFormatters } from '../hooks/useFormatters';
-import { createStyles } from '../theme/createStyles';
 
 interface SelectionBarProps {
   selectedCount: number;

@@ -5,10 +5,10 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { createStyles } from '../theme/createStyles';
 import { useAppTheme } from '../theme/themes';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface SheetProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { createStyles } from '../theme/createStyles';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { HorizontalStack } from './Stack';
 import { Text } from './Text';
-import { createStyles } from '../theme/createStyles';
 
 /** One figure on a detail screen. `value` is text, or an element such as `MoneyText`. */
 export function StatTile({ icon, label, value }: { icon: IconName; label: string; value: ReactNode }) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
-import { createStyles } from '../theme/createStyles';
 
 interface SwitchRowProps extends Pick<RowProps, 'subtitle' | 'icon' | 'disabled'> {
   title: string;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { createStyles } from '../theme/createStyles';
+import { useAppTheme } from '../theme/themes';
 import { useBottomInset } from './FloatingButton';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { createStyles } from '../theme/createStyles';
-import { useAppTheme } from '../theme/themes';
 
 export interface ToolbarItem {
   label: string;

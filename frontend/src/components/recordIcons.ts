@@ -1,5 +1,5 @@
-import type { IconName } from './Icon';
 import type { RecordType } from '../domain/records';
+import type { IconName } from './Icon';
 
 export const RECORD_ICONS: Record<RecordType, IconName> = {
   project: 'car-sport-outline',

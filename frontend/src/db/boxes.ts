@@ -1,7 +1,7 @@
+import type { Box } from '../domain/records';
 import { isLiveInProject } from './conditions';
 import type { Reader } from './database';
 import { selectRecords } from './readRecords';
-import type { Box } from '../domain/records';
 import { boxes } from './schema/recordTables';
 
 /** Lists a project's boxes in natural order: "Box 2" before "Box 10". */

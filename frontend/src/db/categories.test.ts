@@ -1,3 +1,5 @@
+import { getCategoryId, insertPart, insertProject } from '../../test/factories';
+import { createTestDatabase } from '../../test/testDatabase';
 import {
   createCategories,
   deleteCategory,
@@ -8,8 +10,6 @@ import {
 } from './categories';
 import { findPartDetail } from './partDetail';
 import { updateProject } from './projects';
-import { getCategoryId, insertPart, insertProject } from '../../test/factories';
-import { createTestDatabase } from '../../test/testDatabase';
 
 const AUTOMOBILE_NAMES = [
   'Engine',

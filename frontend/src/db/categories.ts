@@ -1,5 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
+import { UserFacingError } from '../domain/errors';
+import type { Category } from '../domain/records';
+import { createNameKey } from '../domain/searchText';
 import { isLiveInProject } from './conditions';
 import type { Reader, Transaction } from './database';
 import { updateParts } from './parts';
@@ -7,9 +10,6 @@ import { requireLiveRecord, selectRecords } from './readRecords';
 import { createRecords, saveRecords, updateRecord } from './saveRecords';
 import { categories, parts } from './schema/recordTables';
 import { moveToTrash, restoreFromTrash } from './trash';
-import { UserFacingError } from '../domain/errors';
-import type { Category } from '../domain/records';
-import { createNameKey } from '../domain/searchText';
 
 export const CATEGORY_ORDER = [categories.sortOrder, categories.id];
 

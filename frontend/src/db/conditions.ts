@@ -1,8 +1,8 @@
 import { isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { getOwnerLinks, type OwnerLink } from './ownership';
 import type { RecordType } from '../domain/records';
+import { getOwnerLinks, type OwnerLink } from './ownership';
 import { projects, RECORD_TABLES } from './schema/recordTables';
 
 /** Combines `conditions` with AND. An empty list is true. */

@@ -1,12 +1,12 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import { applyMigrations } from './migrate';
-import { getRecordColumns, selectRecords } from './readRecords';
 import { insertPart, insertProject } from '../../test/factories';
 import { createNodeConnection } from '../../test/nodeConnection';
 import { createTestDatabase } from '../../test/testDatabase';
 import { RECORD_TYPES } from '../domain/records';
 import { RECORD_SCHEMAS } from '../domain/recordSchemas';
+import { applyMigrations } from './migrate';
+import { getRecordColumns, selectRecords } from './readRecords';
 import * as localTables from './schema/localTables';
 import { RECORD_TABLES } from './schema/recordTables';
 import * as syncTables from './schema/syncTables';

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { applyMigrations } from './migrate';
 import type { RecordType } from '../domain/records';
 import type { Clock } from '../services/clock';
 import type { SqlConnection } from '../services/sqlConnection';
+import { applyMigrations } from './migrate';
 import migrations from './migrations/statements.json';
 import { runInSqlTransaction } from './sqlTransaction';
 

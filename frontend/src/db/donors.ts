@@ -1,12 +1,12 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { sumPartAggregates, type PartTotals } from '../domain/partTotals';
+import type { Donor } from '../domain/records';
 import { isLiveInProject } from './conditions';
 import type { Reader } from './database';
 import { selectPartSummaries, type PartSummary } from './partSummaries';
 import { aggregateParts } from './partTotals';
 import { findLiveRecord, getRecordColumns } from './readRecords';
-import { sumPartAggregates, type PartTotals } from '../domain/partTotals';
-import type { Donor } from '../domain/records';
 import { donors, parts } from './schema/recordTables';
 
 export interface DonorWithPartCount extends Donor {

@@ -1,6 +1,6 @@
-import { runInSqlTransaction } from './sqlTransaction';
 import { UserFacingError } from '../domain/errors';
 import type { SqlConnection } from '../services/sqlConnection';
+import { runInSqlTransaction } from './sqlTransaction';
 
 /** Applies the pending `migrations`, each in one transaction. `user_version` counts those applied. */
 export async function applyMigrations(connection: SqlConnection, migrations: string[][]): Promise<void> {

@@ -1,11 +1,11 @@
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
+import type { ModificationInput } from '../domain/forms/modificationForm';
+import type { Modification } from '../domain/records';
 import { isLive } from './conditions';
 import type { Reader, Transaction } from './database';
 import { getRecordColumns, requireLiveRecord } from './readRecords';
 import { createRecord } from './saveRecords';
-import type { ModificationInput } from '../domain/forms/modificationForm';
-import type { Modification } from '../domain/records';
 import { modifications, parts } from './schema/recordTables';
 
 export interface HistoryEntry extends Modification {

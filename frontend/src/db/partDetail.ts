@@ -1,7 +1,7 @@
+import type { Box, Category, Part } from '../domain/records';
 import type { Reader } from './database';
 import { listDonors, type DonorWithPartCount } from './donors';
 import { findLiveRecord } from './readRecords';
-import type { Box, Category, Part } from '../domain/records';
 
 export interface PartDetail {
   part: Part;

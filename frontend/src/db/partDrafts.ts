@@ -1,10 +1,10 @@
 import { and, eq, isNull, or } from 'drizzle-orm';
 
+import type { PartFormValues } from '../domain/forms/partForm';
+import type { Part } from '../domain/records';
 import { refersToLive } from './conditions';
 import type { Reader, Transaction } from './database';
 import { partDrafts } from './schema/localTables';
-import type { PartFormValues } from '../domain/forms/partForm';
-import type { Part } from '../domain/records';
 
 /** Identifies a part form. `partId` is null for a project's new part. */
 export interface PartDraftTarget {

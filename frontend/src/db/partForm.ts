@@ -1,12 +1,12 @@
+import { pickChangedFields } from '../domain/forms/changedFields';
+import type { PartInput, Reference } from '../domain/forms/partForm';
+import type { FieldsOf, Part } from '../domain/records';
 import { createCategories } from './categories';
 import type { Transaction } from './database';
 import { deletePartDraft } from './partDrafts';
 import { createPart, updateParts } from './parts';
 import { requireLiveRecord } from './readRecords';
 import { createRecord } from './saveRecords';
-import { pickChangedFields } from '../domain/forms/changedFields';
-import type { PartInput, Reference } from '../domain/forms/partForm';
-import type { FieldsOf, Part } from '../domain/records';
 
 // Saves a submitted part form: the part, the records created from its pickers, and the end of its draft.
 

@@ -1,14 +1,14 @@
 import { array, assert, asyncProperty, constantFrom, integer, nat, option, record } from 'fast-check';
 
+import { buildPartFields, getCategoryId, insertPart, insertProject } from '../../test/factories';
+import { createTestDatabase } from '../../test/testDatabase';
+import { EMPTY_PART_FILTER } from '../domain/partFilter';
 import { listCategories } from './categories';
 import { getPartList, listMatchingPartIds } from './partList';
 import { createPart, updateParts } from './parts';
 import { getProjectStatistics } from './partTotals';
 import { findLiveRecords } from './readRecords';
 import { moveToTrash, restoreFromTrash } from './trash';
-import { buildPartFields, getCategoryId, insertPart, insertProject } from '../../test/factories';
-import { createTestDatabase } from '../../test/testDatabase';
-import { EMPTY_PART_FILTER } from '../domain/partFilter';
 
 function buildQuery(projectId, overrides = {}) {
   return {

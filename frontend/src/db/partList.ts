@@ -1,6 +1,8 @@
 import { and, desc, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { groupByKey } from '../domain/collections';
+import type { PartFilter, PartSortOrder } from '../domain/partFilter';
 import { CATEGORY_ORDER, listCategories } from './categories';
 import { isLiveInProject, isOneOf, joinsLiveRecord } from './conditions';
 import type { Reader } from './database';
@@ -8,8 +10,6 @@ import { selectPartSummaries, type PartSummary } from './partSummaries';
 import { aggregateParts, sumByCategory, type CategoryTotals } from './partTotals';
 import { categories, parts } from './schema/recordTables';
 import { matchesPartSearch } from './searchConditions';
-import { groupByKey } from '../domain/collections';
-import type { PartFilter, PartSortOrder } from '../domain/partFilter';
 
 export interface PartListQuery {
   projectId: string;

@@ -1,11 +1,11 @@
 import { and, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import type { Box, Donor, Part } from '../domain/records';
 import { isLiveInProject, joinsLiveRecord } from './conditions';
 import type { Reader } from './database';
 import { boxes, categories, donors, parts } from './schema/recordTables';
 import { matchesPartSearch } from './searchConditions';
-import type { Box, Donor, Part } from '../domain/records';
 
 /** What a part's row shows, in any list. */
 export interface PartSummary extends Pick<

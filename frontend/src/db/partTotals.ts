@@ -1,13 +1,13 @@
 import { count, sql, type SQL } from 'drizzle-orm';
 
-import { listCategories } from './categories';
-import { isLiveInProject } from './conditions';
-import type { Reader } from './database';
 import { groupByKey } from '../domain/collections';
 import { PART_STATUSES, type PartStatus } from '../domain/partStatus';
 import { sumPartAggregates, type PartAggregate, type PartTotals } from '../domain/partTotals';
 import { NO_CATEGORY_LABEL } from '../domain/projectTypes';
 import type { Category } from '../domain/records';
+import { listCategories } from './categories';
+import { isLiveInProject } from './conditions';
+import type { Reader } from './database';
 import { parts } from './schema/recordTables';
 
 export interface CategoryTotals extends PartTotals {

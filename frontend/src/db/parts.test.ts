@@ -1,13 +1,13 @@
-import { listPartHistory, logModification } from './modifications';
-import { updatePartFromForm } from './partForm';
-import { updateParts } from './parts';
-import { updateRecord } from './saveRecords';
-import { deletePermanently } from './trash';
 import { insertDonor, insertPart, insertProject } from '../../test/factories';
 import { createTestDatabase } from '../../test/testDatabase';
 import { createFormatters } from '../domain/formatters';
 import { createPartInput } from '../domain/forms/partForm';
 import { describeModification } from '../domain/historyText';
+import { listPartHistory, logModification } from './modifications';
+import { updatePartFromForm } from './partForm';
+import { updateParts } from './parts';
+import { updateRecord } from './saveRecords';
+import { deletePermanently } from './trash';
 
 let database, project;
 

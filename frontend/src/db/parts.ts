@@ -1,12 +1,12 @@
-import type { Reader, Transaction } from './database';
-import { findLiveRecords } from './readRecords';
-import { createRecords, saveRecords, type RecordInput } from './saveRecords';
 import { toCalendarDate } from '../domain/calendarDate';
 import { indexById } from '../domain/collections';
 import { hasChangedFields } from '../domain/forms/changedFields';
 import { diffParts, type ReferenceNames } from '../domain/partHistory';
 import type { FieldsOf, Part } from '../domain/records';
 import { getRecordText } from '../domain/recordText';
+import type { Reader, Transaction } from './database';
+import { findLiveRecords } from './readRecords';
+import { createRecords, saveRecords, type RecordInput } from './saveRecords';
 
 // Every change to a part's fields goes through `createParts` or `updateParts`, which write its history.
 

@@ -1,10 +1,10 @@
+import { groupByKey } from '../domain/collections';
+import { sumPartAggregates, type PartTotals } from '../domain/partTotals';
+import type { Project } from '../domain/records';
 import { isLiveInAnyProject } from './conditions';
 import type { Reader } from './database';
 import { aggregateParts } from './partTotals';
 import { listProjects } from './projects';
-import { groupByKey } from '../domain/collections';
-import { sumPartAggregates, type PartTotals } from '../domain/partTotals';
-import type { Project } from '../domain/records';
 import { parts } from './schema/recordTables';
 
 /** What a card on the Builds screen shows. */

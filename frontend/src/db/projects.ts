@@ -1,13 +1,13 @@
 import { desc } from 'drizzle-orm';
 
+import type { ProjectInput } from '../domain/forms/projectForm';
+import { CATEGORY_PRESETS, findMissingNames } from '../domain/projectTypes';
+import type { Project } from '../domain/records';
 import { createCategories, listCategories } from './categories';
 import { isLive } from './conditions';
 import type { Reader, Transaction } from './database';
 import { selectRecords } from './readRecords';
 import { createRecord, updateRecord } from './saveRecords';
-import type { ProjectInput } from '../domain/forms/projectForm';
-import { CATEGORY_PRESETS, findMissingNames } from '../domain/projectTypes';
-import type { Project } from '../domain/records';
 import { projects } from './schema/recordTables';
 
 export function listProjects(reader: Reader): Promise<Project[]> {

@@ -1,11 +1,11 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { isLive, isOneOf } from './conditions';
-import type { Reader } from './database';
 import { UserFacingError } from '../domain/errors';
 import type { RecordOf, RecordType } from '../domain/records';
 import { RECORD_LABELS } from '../domain/recordText';
+import { isLive, isOneOf } from './conditions';
+import type { Reader } from './database';
 import { RECORD_TABLES, type RecordTable } from './schema/recordTables';
 
 interface RecordSelection {

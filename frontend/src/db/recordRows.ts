@@ -1,13 +1,13 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Transaction } from './database';
 import { splitIntoBatches } from '../domain/collections';
 import type { RecordOf, RecordType } from '../domain/records';
 import { getRecordText } from '../domain/recordText';
 import { createSortKey, normalizeSearchText } from '../domain/searchText';
 import { MAX_NAME_LENGTH } from '../domain/text';
 import type { SqlValue } from '../services/sqlConnection';
+import type { Transaction } from './database';
 import { RECORD_TABLES } from './schema/recordTables';
 import { outbox } from './schema/syncTables';
 

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 
-import { updateRecord } from './saveRecords';
-import { outbox } from './schema/syncTables';
 import { insertProject } from '../../test/factories';
 import { createTestDatabase } from '../../test/testDatabase';
+import { updateRecord } from './saveRecords';
+import { outbox } from './schema/syncTables';
 
 let database, project;
 

@@ -1,3 +1,6 @@
+import { indexById } from '../domain/collections';
+import { hasChangedFields } from '../domain/forms/changedFields';
+import { attachRecordType, type FieldsOf, type RecordOf, type RecordType } from '../domain/records';
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
 import { requireLiveRecord } from './readRecords';
@@ -5,9 +8,6 @@ import { enqueueForPush, storeRecords } from './recordRows';
 import { RECORD_TABLES, type RecordTable } from './schema/recordTables';
 import { enforceTierLimits } from './tierLimits';
 import { takeTombstones } from './tombstones';
-import { indexById } from '../domain/collections';
-import { hasChangedFields } from '../domain/forms/changedFields';
-import { attachRecordType, type FieldsOf, type RecordOf, type RecordType } from '../domain/records';
 
 /** A record to write. It is live unless `deletedAt` says otherwise. */
 export type RecordInput<Type extends RecordType> = FieldsOf<Type> & {

@@ -1,11 +1,11 @@
+import { insertDonor, insertPart, insertProject } from '../../test/factories';
+import { createTestDatabase } from '../../test/testDatabase';
+import { EMPTY_PART_FILTER } from '../domain/partFilter';
 import { logModification } from './modifications';
 import { getPartList } from './partList';
 import { updateParts } from './parts';
 import { SEARCHABLE_TYPES, searchRecords } from './search';
 import { moveToTrash } from './trash';
-import { insertDonor, insertPart, insertProject } from '../../test/factories';
-import { createTestDatabase } from '../../test/testDatabase';
-import { EMPTY_PART_FILTER } from '../domain/partFilter';
 
 let database, project, alternator;
 

@@ -1,5 +1,8 @@
 import { and, desc, sql } from 'drizzle-orm';
 
+import { indexById } from '../domain/collections';
+import { attachRecordType, getProjectId, type RecordType, type TypedRecord } from '../domain/records';
+import { splitSearchWords } from '../domain/searchText';
 import { isLive, isOneOf } from './conditions';
 import type { Reader } from './database';
 import { selectPartSummaries, type PartSummary } from './partSummaries';
@@ -7,9 +10,6 @@ import { listProjects } from './projects';
 import { selectRecords } from './readRecords';
 import { parts, RECORD_TABLES } from './schema/recordTables';
 import { matchesPartSearch, matchesSearch } from './searchConditions';
-import { indexById } from '../domain/collections';
-import { attachRecordType, getProjectId, type RecordType, type TypedRecord } from '../domain/records';
-import { splitSearchWords } from '../domain/searchText';
 
 /** The searchable record types, in the order that their groups are shown. */
 export const SEARCHABLE_TYPES: RecordType[] = [

@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { matchAll } from './conditions';
 import { splitSearchWords } from '../domain/searchText';
+import { matchAll } from './conditions';
 import { donors, parts } from './schema/recordTables';
 
 /** `instr` has no wildcards, so `word` needs no escaping. */

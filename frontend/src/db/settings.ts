@@ -1,6 +1,6 @@
+import { createDefaultSettings, type DeviceLocale, type Settings } from '../domain/settings';
 import type { Reader, Transaction } from './database';
 import { defineLocalValue } from './localValues';
-import { createDefaultSettings, type DeviceLocale, type Settings } from '../domain/settings';
 
 /** Only the settings that the builder has chosen are stored; the rest follow the device locale. */
 const chosenSettings = defineLocalValue<Partial<Settings>>('settings');

@@ -1,11 +1,11 @@
 import { count } from 'drizzle-orm';
 
-import { isLive, isLiveInAnyProject } from './conditions';
-import type { Reader, Transaction } from './database';
-import { cachedEntitlement } from './entitlement';
 import { getActiveTier } from '../domain/entitlement';
 import type { TypedRecord } from '../domain/records';
 import { findExceededLimit, TierLimitError, type TierUsage } from '../domain/tierLimits';
+import { isLive, isLiveInAnyProject } from './conditions';
+import type { Reader, Transaction } from './database';
+import { cachedEntitlement } from './entitlement';
 import { parts, projects } from './schema/recordTables';
 
 export async function getTierUsage({ orm }: Reader): Promise<TierUsage> {

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
+import type { RecordType } from '../domain/records';
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
 import { replaceRows } from './recordRows';
-import type { RecordType } from '../domain/records';
 import { RECORD_TABLES } from './schema/recordTables';
 import { tombstones } from './schema/syncTables';
 

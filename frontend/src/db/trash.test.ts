@@ -1,9 +1,9 @@
+import { insertDonor, insertPart, insertProject } from '../../test/factories';
+import { createTestDatabase } from '../../test/testDatabase';
 import { findPartDetail } from './partDetail';
 import { findLiveRecord } from './readRecords';
 import { tombstones } from './schema/syncTables';
 import { deletePermanently, emptyTrash, listTrash, moveToTrash, restoreFromTrash } from './trash';
-import { insertDonor, insertPart, insertProject } from '../../test/factories';
-import { createTestDatabase } from '../../test/testDatabase';
 
 let database, project, donor, part;
 

@@ -1,5 +1,6 @@
 import { and, desc, isNotNull, type SQL } from 'drizzle-orm';
 
+import { attachRecordType, RECORD_TYPES, type RecordType, type TypedRecord } from '../domain/records';
 import { hasLiveOwners, isOneOf } from './conditions';
 import type { Reader, Transaction } from './database';
 import { getOwnerLinks } from './ownership';
@@ -8,7 +9,6 @@ import { enqueueForPush } from './recordRows';
 import { createNextVersion, saveRecords } from './saveRecords';
 import { RECORD_TABLES } from './schema/recordTables';
 import { storeTombstones } from './tombstones';
-import { attachRecordType, RECORD_TYPES, type RecordType, type TypedRecord } from '../domain/records';
 
 /** Sets `deletedAt` on these records only; what they own disappears through `isLive`. */
 export async function moveToTrash(transaction: Transaction, type: RecordType, ids: readonly string[]): Promise<void> {

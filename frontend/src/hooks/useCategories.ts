@@ -1,6 +1,3 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { useUndoMessage } from './useTrash';
 import {
   createCategories,
   deleteCategory,
@@ -9,6 +6,9 @@ import {
   renameCategory,
   restoreCategory,
 } from '../db/categories';
+import { useDatabaseAction } from './useDatabaseAction';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useUndoMessage } from './useTrash';
 
 export function useCategories(projectId: string) {
   return useDatabaseQuery(['categories', projectId], (reader) => listCategories(reader, projectId));

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { Database } from '../db/database';
+import { useRequiredContext } from './useRequiredContext';
 
 export const DatabaseContext = createContext<Database | null>(null);
 

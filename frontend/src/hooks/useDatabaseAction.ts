@@ -1,6 +1,6 @@
+import type { Transaction, WriteOptions } from '../db/database';
 import { useDatabase } from './useDatabase';
 import { useErrorReporter } from './useErrorReporter';
-import type { Transaction, WriteOptions } from '../db/database';
 
 /** When `ok` is false, nothing was written and the builder has been told why. */
 export type ActionResult<Value> = { ok: true; value: Value } | { ok: false };

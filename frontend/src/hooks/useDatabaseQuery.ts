@@ -1,8 +1,8 @@
 import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useDatabase } from './useDatabase';
 import type { Reader } from '../db/database';
+import { useDatabase } from './useDatabase';
 
 export interface QueryState<Data> {
   /** Undefined until the first result arrives. */

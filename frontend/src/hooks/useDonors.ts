@@ -1,8 +1,8 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 import { findDonorDetail, listDonors } from '../db/donors';
 import { createRecord, updateRecord } from '../db/saveRecords';
 import type { DonorInput } from '../domain/forms/donorForm';
+import { useDatabaseAction } from './useDatabaseAction';
+import { useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 
 export function useDonors(projectId: string) {
   return useDatabaseQuery(['donors', projectId], (reader) => listDonors(reader, projectId));

@@ -1,6 +1,6 @@
-import { useServices } from './useServices';
 import { getUserMessage, UserFacingError } from '../domain/errors';
 import { showMessage } from '../store/messageStore';
+import { useServices } from './useServices';
 
 /** Returns the function that tells the builder about a failed action. */
 export function useErrorReporter(): (error: unknown, fallbackMessage: string) => void {

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { Formatters } from '../domain/formatters';
+import { useRequiredContext } from './useRequiredContext';
 
 export const FormattersContext = createContext<Formatters | null>(null);
 

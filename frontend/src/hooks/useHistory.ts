@@ -1,8 +1,8 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { usePagedQuery } from './useDatabaseQuery';
 import { listPartHistory, listProjectHistory, logModification } from '../db/modifications';
 import { updateRecord } from '../db/saveRecords';
 import type { ModificationInput } from '../domain/forms/modificationForm';
+import { useDatabaseAction } from './useDatabaseAction';
+import { usePagedQuery } from './useDatabaseQuery';
 
 export function usePartHistory(partId: string) {
   return usePagedQuery(

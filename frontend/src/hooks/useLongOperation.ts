@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { Progress, ProgressContext } from '../domain/progress';
 import type { ActionResult } from './useDatabaseAction';
 import { useErrorReporter } from './useErrorReporter';
-import type { Progress, ProgressContext } from '../domain/progress';
 
 /** Runs one cancellable operation at a time. Render `ProgressSheet` while `progress` is not null. */
 export function useLongOperation() {

@@ -2,10 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { useDatabase } from './useDatabase';
-import { useDatabaseAction } from './useDatabaseAction';
-import { useDatabaseQuery } from './useDatabaseQuery';
-import { useDebouncedCallback } from './useDebouncedCallback';
 import {
   deletePartDraft,
   findPartDraft,
@@ -17,6 +13,10 @@ import { findLiveRecord } from '../db/readRecords';
 import { hasChangedFields } from '../domain/forms/changedFields';
 import type { PartFormValues } from '../domain/forms/partForm';
 import type { Part } from '../domain/records';
+import { useDatabase } from './useDatabase';
+import { useDatabaseAction } from './useDatabaseAction';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDebouncedCallback } from './useDebouncedCallback';
 
 const DRAFT_LIST_KEY = ['partDrafts'];
 const DRAFT_SAVE_DELAY_MS = 300;

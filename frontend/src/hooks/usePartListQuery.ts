@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useFormatters } from './useFormatters';
 import type { PartListQuery } from '../db/partList';
 import { EMPTY_PART_FILTER } from '../domain/partFilter';
+import { useFormatters } from './useFormatters';
 
 /** The search, filter, sort order and collapsed categories of a project's parts list. */
 export function usePartListQuery(projectId: string) {

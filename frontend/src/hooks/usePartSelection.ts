@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useDatabase } from './useDatabase';
-import { useErrorReporter } from './useErrorReporter';
 import { listMatchingPartIds, type PartListQuery } from '../db/partList';
 import { toggleItem } from '../domain/collections';
+import { useDatabase } from './useDatabase';
+import { useErrorReporter } from './useErrorReporter';
 
 /** The parts selected for a bulk edit. `selectedIds` is null outside selection mode, which Back leaves. */
 export function usePartSelection() {

@@ -1,11 +1,11 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 import { findPartDetail } from '../db/partDetail';
 import { createPartFromForm, updatePartFromForm } from '../db/partForm';
 import { getPartList, type PartListQuery } from '../db/partList';
 import { updateParts } from '../db/parts';
 import { searchProjectParts } from '../db/partSummaries';
 import { listSuppliers } from '../db/suppliers';
+import { useDatabaseAction } from './useDatabaseAction';
+import { useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 
 export function usePartList(query: PartListQuery) {
   return usePagedQuery(

@@ -1,8 +1,8 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { useDatabaseQuery } from './useDatabaseQuery';
 import { getProjectStatistics } from '../db/partTotals';
 import { createProject, updateProject } from '../db/projects';
 import { listProjectSummaries } from '../db/projectSummaries';
+import { useDatabaseAction } from './useDatabaseAction';
+import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useProjectSummaries() {
   return useDatabaseQuery(['projectSummaries'], listProjectSummaries);

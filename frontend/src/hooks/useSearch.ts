@@ -1,6 +1,6 @@
-import { usePagedQuery } from './useDatabaseQuery';
 import { SEARCHABLE_TYPES, searchRecords } from '../db/search';
 import type { RecordType } from '../domain/records';
+import { usePagedQuery } from './useDatabaseQuery';
 
 export const SEARCH_PREVIEW_COUNT = 5;
 

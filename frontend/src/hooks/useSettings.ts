@@ -1,8 +1,8 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { useServices } from './useServices';
 import { readSettings, updateSettings } from '../db/settings';
 import type { Settings } from '../domain/settings';
 import { publishSettings } from '../store/settingsStore';
+import { useDatabaseAction } from './useDatabaseAction';
+import { useServices } from './useServices';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<void> {
   const { locale } = useServices();

@@ -2,12 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { createQueryClient } from './queryClient';
-import { useServices } from './useServices';
 import { openDatabase, type Database } from '../db/database';
 import { readSettings } from '../db/settings';
 import type { Services } from '../services/services';
 import { publishSettings } from '../store/settingsStore';
+import { createQueryClient } from './queryClient';
+import { useServices } from './useServices';
 
 type Startup =
   | { status: 'loading' }

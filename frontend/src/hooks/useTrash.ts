@@ -1,12 +1,12 @@
-import { useDatabaseAction } from './useDatabaseAction';
-import { usePagedQuery } from './useDatabaseQuery';
-import { useFormatters } from './useFormatters';
 import { restoreCategory } from '../db/categories';
 import type { Transaction } from '../db/database';
 import { deletePermanently, emptyTrash, listTrash, moveToTrash, restoreFromTrash } from '../db/trash';
 import type { RecordType } from '../domain/records';
 import { RECORD_LABELS } from '../domain/recordText';
 import { showMessage } from '../store/messageStore';
+import { useDatabaseAction } from './useDatabaseAction';
+import { usePagedQuery } from './useDatabaseQuery';
+import { useFormatters } from './useFormatters';
 
 type UndoOperation = (transaction: Transaction) => Promise<unknown>;
 

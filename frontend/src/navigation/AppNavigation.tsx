@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Portal } from 'react-native-paper';
 
-import { RootStack } from './RootStack';
 import { BackgroundTasks } from '../components/BackgroundTasks';
 import { MessageBar } from '../components/MessageBar';
 import { useAppTheme } from '../theme/themes';
+import { RootStack } from './RootStack';
 
 export function AppNavigation() {
   const { colors, dark } = useAppTheme();

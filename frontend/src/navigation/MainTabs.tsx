@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 
-import type { MainTabParams } from './routeTypes';
-import { TabBar, type TabDefinition } from './TabBar';
 import { BuildsScreen } from '../screens/projects/BuildsScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { MainTabParams } from './routeTypes';
+import { TabBar, type TabDefinition } from './TabBar';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 

@@ -1,8 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 
-import type { ProjectTabParams, ProjectTabProps, ScreenProps } from './routeTypes';
-import { TabBar, type TabDefinition } from './TabBar';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { BoxesScreen } from '../screens/boxes/BoxesScreen';
 import { ClearanceScreen } from '../screens/clearance/ClearanceScreen';
@@ -10,6 +8,8 @@ import { PartsScreen } from '../screens/parts/PartsScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { ProjectHomeScreen } from '../screens/projects/ProjectHomeScreen';
 import { WiringScreen } from '../screens/wiring/WiringScreen';
+import type { ProjectTabParams, ProjectTabProps, ScreenProps } from './routeTypes';
+import { TabBar, type TabDefinition } from './TabBar';
 
 const Tabs = createBottomTabNavigator<ProjectTabParams>();
 

@@ -1,13 +1,3 @@
-import { MainTabs } from './MainTabs';
-import { ProjectTabs } from './ProjectTabs';
-import { boxRoutes } from './routes/boxRoutes';
-import { importRoutes } from './routes/importRoutes';
-import { photoRoutes } from './routes/photoRoutes';
-import { planningRoutes } from './routes/planningRoutes';
-import { proRoutes } from './routes/proRoutes';
-import { syncRoutes } from './routes/syncRoutes';
-import { wiringRoutes } from './routes/wiringRoutes';
-import type { RootStackParams } from './routeTypes';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { DonorDetailScreen } from '../screens/donors/DonorDetailScreen';
 import { DonorFormScreen } from '../screens/donors/DonorFormScreen';
@@ -19,8 +9,16 @@ import { PartFormScreen } from '../screens/parts/PartFormScreen';
 import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
 import { StatisticsScreen } from '../screens/projects/StatisticsScreen';
 import { TrashScreen } from '../screens/settings/TrashScreen';
-
-const Stack = createNativeStackNavigator<RootStackParams>();
+import { MainTabs } from './MainTabs';
+import { ProjectTabs } from './ProjectTabs';
+import { boxRoutes } from './routes/boxRoutes';
+import { importRoutes } from './routes/importRoutes';
+import { photoRoutes } from './routes/photoRoutes';
+import { planningRoutes } from './routes/planningRoutes';
+import { proRoutes } from './routes/proRoutes';
+import { syncRoutes } from './routes/syncRoutes';
+import { wiringRoutes } from './routes/wiringRoutes';
+import { FORM_OPTIONS, Stack } from './stack';
 
 export function RootStack() {
   return (

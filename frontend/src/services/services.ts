@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { DeviceLocale } from '../domain/settings';
 import type { Clock } from './clock';
 import type { DatePickerProps } from './datePicker';
 import type { ImportServices } from './groups/importServices';
@@ -11,7 +12,6 @@ import type { SyncServices } from './groups/syncServices';
 import type { SystemServices } from './groups/systemServices';
 import type { Haptics } from './haptics';
 import type { SqlConnection } from './sqlConnection';
-import type { DeviceLocale } from '../domain/settings';
 
 /** Every device capability that the app uses. The entry point passes one of these to `App`. */
 export interface Services

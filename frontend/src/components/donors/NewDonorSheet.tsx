@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { DuplicateDonorSheet } from './DuplicateDonorSheet';
 import { donorFormSchema, type DonorInput } from '../../domain/forms/donorForm';
 import type { Reference } from '../../domain/forms/partForm';
 import { createVehicleFormValues } from '../../domain/forms/vehicleForm';
@@ -10,6 +9,7 @@ import type { Donor } from '../../domain/records';
 import { findMatchingVehicle } from '../../domain/vehicle';
 import { FormSheet } from '../form/FormSheet';
 import { VehicleFields } from '../form/VehicleFields';
+import { DuplicateDonorSheet } from './DuplicateDonorSheet';
 
 interface NewDonorSheetProps {
   donors: Donor[];

@@ -1,10 +1,10 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { SelectField } from './SelectField';
-import type { ControlledFieldProps } from './TextField';
 import { fromCalendarDate, toCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { SelectField } from './SelectField';
+import type { ControlledFieldProps } from './TextField';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends ControlledFieldProps<
   Values,

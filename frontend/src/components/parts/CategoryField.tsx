@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 
-import type { PartFieldProps } from './partFormControl';
-import { ReferenceField } from './ReferenceField';
-import { createCategoryOptions } from './referenceOptions';
 import { createCategoryNameSchema } from '../../domain/forms/categoryName';
 import { NO_CATEGORY_LABEL } from '../../domain/projectTypes';
 import { useCategories } from '../../hooks/useCategories';
 import { NameSheet } from '../form/NameSheet';
+import type { PartFieldProps } from './partFormControl';
+import { ReferenceField } from './ReferenceField';
+import { createCategoryOptions } from './referenceOptions';
 
 export function CategoryField({ control, projectId }: PartFieldProps & { projectId: string }) {
   const { value, onChange } = useController({ control, name: 'category' }).field;

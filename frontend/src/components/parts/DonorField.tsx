@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 
-import type { PartFieldProps } from './partFormControl';
-import { ReferenceField } from './ReferenceField';
-import { createDonorOptions } from './referenceOptions';
 import type { DonorInput } from '../../domain/forms/donorForm';
 import { formatVehicleName } from '../../domain/vehicle';
 import { useDonors } from '../../hooks/useDonors';
 import { NewDonorSheet } from '../donors/NewDonorSheet';
+import type { PartFieldProps } from './partFormControl';
+import { ReferenceField } from './ReferenceField';
+import { createDonorOptions } from './referenceOptions';
 
 export function DonorField({ control, projectId }: PartFieldProps & { projectId: string }) {
   const { value, onChange } = useController({ control, name: 'donor' }).field;

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import type { PartFormValues, PartInput } from '../../domain/forms/partForm';
+import { DateField } from '../form/DateField';
+import { FieldRow } from '../form/Field';
+import { NotesField } from '../form/NotesField';
+import { TextField } from '../form/TextField';
 import { CategoryField } from './CategoryField';
 import { DonorField } from './DonorField';
 import { PriceField } from './PriceField';
 import { StatusField } from './StatusField';
 import { SupplierSuggestions } from './SupplierSuggestions';
 import { WeightField } from './WeightField';
-import type { PartFormValues, PartInput } from '../../domain/forms/partForm';
-import { DateField } from '../form/DateField';
-import { FieldRow } from '../form/Field';
-import { NotesField } from '../form/NotesField';
-import { TextField } from '../form/TextField';
 
 interface PartFieldsProps {
   form: UseFormReturn<PartFormValues, unknown, PartInput>;

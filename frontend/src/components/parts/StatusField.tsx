@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 
-import type { PartFieldProps } from './partFormControl';
-import { StatusPickerSheet } from './StatusPickerSheet';
 import { PART_STATUS_LABELS } from '../../domain/partStatus';
 import { SelectField } from '../form/SelectField';
+import type { PartFieldProps } from './partFormControl';
+import { StatusPickerSheet } from './StatusPickerSheet';
 
 export function StatusField({ control }: PartFieldProps) {
   const { value, onChange } = useController({ control, name: 'status' }).field;

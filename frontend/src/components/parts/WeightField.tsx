@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 
-import type { PartFieldProps } from './partFormControl';
 import { TextField } from '../form/TextField';
 import { UnitButton } from '../form/UnitButton';
+import type { PartFieldProps } from './partFormControl';
 
 export function WeightField({ control }: PartFieldProps) {
   const { value: unit, onChange: changeUnit } = useController({ control, name: 'weightUnit' }).field;

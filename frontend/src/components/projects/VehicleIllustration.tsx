@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { VEHICLE_SHAPES, VEHICLE_VIEW_BOX } from './vehicleShapes';
 import type { ProjectType } from '../../domain/projectTypes';
+import { VEHICLE_SHAPES, VEHICLE_VIEW_BOX } from './vehicleShapes';
 
 export function VehicleIllustration({ type, width, color }: { type: ProjectType; width: number; color: string }) {
   const { bodyPath, strokePath, wheels } = VEHICLE_SHAPES[type];
