@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -21,19 +22,25 @@ interface SheetProps {
 const ENTER_DURATION_MS = 160;
 const ENTER_DISTANCE = 64;
 
-function useAndroidBackButton(onPress: () => void): void {
+function useAndroidBackButton(onPress: () => void, isEnabled: boolean): void {
   const handleBackPress = useEffectEvent(() => {
     onPress();
     return true;
   });
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }
 
-function SheetSurface({ title, onClose, ignoresBackdropPress, children }: SheetProps) {
+function SheetSurface({
+  title,
+  onClose,
+  ignoresBackdropPress,
+  isVisible,
+  children,
+}: SheetProps & { isVisible: boolean }) {
   const styles = useStyles();
   const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -41,13 +48,13 @@ function SheetSurface({ title, onClose, ignoresBackdropPress, children }: SheetP
   const offset = useSharedValue(ENTER_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: ENTER_DURATION_MS })), [offset]);
-  useAndroidBackButton(onClose);
+  useAndroidBackButton(onClose, isVisible);
 
   return (
     <View
-      accessibilityViewIsModal
+      accessibilityViewIsModal={isVisible}
       onAccessibilityEscape={onClose}
-      style={[styles.overlay, { paddingTop: insets.top + spacing.large }]}
+      style={[styles.overlay, !isVisible && styles.hidden, { paddingTop: insets.top + spacing.large }]}
     >
       <Pressable aria-hidden disabled={ignoresBackdropPress} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
@@ -72,10 +79,12 @@ function SheetSurface({ title, onClose, ignoresBackdropPress, children }: SheetP
  * one render late and no context from the screen, so a text input's state belongs in a component among them.
  */
 export function Sheet(props: SheetProps) {
-  useEffect(() => Keyboard.dismiss(), []);
+  // A sheet stays mounted, with its state, while another screen covers the one that opened it.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => Keyboard.dismiss(), [isScreenFocused]);
   return (
     <Portal>
-      <SheetSurface {...props} />
+      <SheetSurface {...props} isVisible={isScreenFocused} />
     </Portal>
   );
 }
@@ -107,6 +116,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'flex-end',
     backgroundColor: colors.backdrop,
   },
+  hidden: { display: 'none' },
   sheet: {
     flexShrink: 1,
     width: '100%',

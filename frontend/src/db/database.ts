@@ -46,6 +46,8 @@ export interface DatabaseDependencies {
 
 async function prepareConnection(connection: SqlConnection): Promise<void> {
   await connection.execute('PRAGMA busy_timeout = 5000');
+  // Larger pages need fewer reads on a cold cache. The size is fixed when the file is created.
+  await connection.execute('PRAGMA page_size = 16384');
   await connection.execute('PRAGMA journal_mode = WAL');
   // FULL makes a commit survive power loss; NORMAL can drop the last commits in WAL mode.
   await connection.execute('PRAGMA synchronous = FULL');
