@@ -3,8 +3,10 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { openDatabase, type Database } from '../db/database';
+import { cachedEntitlement } from '../db/entitlement';
 import { readSettings } from '../db/settings';
 import type { Services } from '../services/services';
+import { publishEntitlement } from '../store/entitlementStore';
 import { publishSettings } from '../store/settingsStore';
 import { createQueryClient } from './queryClient';
 import { useServices } from './useServices';
@@ -18,6 +20,7 @@ async function startApp(services: Services): Promise<Startup> {
   try {
     const database = await openDatabase(services);
     publishSettings(await database.read((reader) => readSettings(reader, services.locale)));
+    publishEntitlement(await database.read(cachedEntitlement.read), services.clock.getNow());
     return { status: 'ready', database, queryClient: createQueryClient(database) };
   } catch (error) {
     return { status: 'failed', error };

@@ -1,5 +1,6 @@
+import { createBillingStub } from '../fakes/createBillingStub';
 import type { TestDatabase } from '../testDatabase';
 
 export function createFakeProServices(_database: TestDatabase) {
-  return {};
+  return { billing: createBillingStub() };
 }

@@ -1,1 +1,5 @@
-export type ProServices = object;
+import type { Billing } from '../billing';
+
+export interface ProServices {
+  billing: Billing;
+}

@@ -1,5 +1,6 @@
 import type { ProServices } from '../../groups/proServices';
+import { unavailableBilling } from '../unavailableBilling';
 
 export function createDeviceProServices(_storageName: string): ProServices {
-  return {};
+  return { billing: unavailableBilling };
 }
