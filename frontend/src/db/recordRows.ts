@@ -1,4 +1,4 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { splitIntoBatches } from '../domain/collections';
@@ -7,6 +7,7 @@ import { getRecordText } from '../domain/recordText';
 import { createSortKey, normalizeSearchText } from '../domain/searchText';
 import { MAX_NAME_LENGTH } from '../domain/text';
 import type { SqlValue } from '../services/sqlConnection';
+import { isOneOf } from './conditions';
 import type { Transaction } from './database';
 import { RECORD_TABLES } from './schema/recordTables';
 import { outbox } from './schema/syncTables';
@@ -77,4 +78,14 @@ export async function enqueueForPush(
     outbox,
     versions.map(({ id, changeId }) => ({ type, id, changeId })),
   );
+}
+
+export async function removeFromOutbox(
+  transaction: Transaction,
+  type: RecordType,
+  records: { id: string }[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const ids = records.map((record) => record.id);
+  await transaction.orm.delete(outbox).where(and(eq(outbox.type, type), isOneOf(outbox.id, ids)));
 }

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { RecordType } from '../domain/records';
 import { isOneOf } from './conditions';
-import type { Transaction } from './database';
+import type { Reader, Transaction } from './database';
 import { replaceRows } from './recordRows';
 import { RECORD_TABLES } from './schema/recordTables';
 import { tombstones } from './schema/syncTables';
@@ -13,6 +13,14 @@ export interface TombstoneVersion {
   id: string;
   updatedAt: string;
   changeId: string;
+}
+
+function isTombstoneOf(type: RecordType, ids: readonly string[]) {
+  return and(eq(tombstones.type, type), isOneOf(tombstones.id, ids));
+}
+
+export function findTombstones({ orm }: Reader, type: RecordType, ids: readonly string[]): Promise<TombstoneVersion[]> {
+  return orm.select().from(tombstones).where(isTombstoneOf(type, ids));
 }
 
 /** Deletes the rows of `versions` and stores their tombstones. */
@@ -44,8 +52,5 @@ export async function takeTombstones(
   ids: string[],
 ): Promise<TombstoneVersion[]> {
   if (ids.length === 0) return [];
-  return transaction.orm
-    .delete(tombstones)
-    .where(and(eq(tombstones.type, type), isOneOf(tombstones.id, ids)))
-    .returning();
+  return transaction.orm.delete(tombstones).where(isTombstoneOf(type, ids)).returning();
 }
