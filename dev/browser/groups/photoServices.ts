@@ -1,5 +1,10 @@
 import type { PhotoServices } from '@fendertag/frontend/src/services/groups/photoServices';
 
-export function createBrowserPhotoServices(_storageName: string): PhotoServices {
-  return {};
+import { createBrowserFileStore } from '../browserFileStore';
+import { createBrowserImageDecoder } from '../browserImageDecoder';
+import { createBrowserSharer } from '../browserSharer';
+
+export function createBrowserPhotoServices(storageName: string): PhotoServices {
+  const fileStore = createBrowserFileStore(storageName);
+  return { fileStore, sharer: createBrowserSharer(fileStore), imageDecoder: createBrowserImageDecoder(fileStore) };
 }

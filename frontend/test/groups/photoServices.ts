@@ -1,5 +1,9 @@
+import { getFakeFileStore } from '../fakes/fakeFileStore';
+import { createFakeImageDecoder } from '../fakes/fakeImageDecoder';
+import { FakeSharer } from '../fakes/FakeSharer';
 import type { TestDatabase } from '../testDatabase';
 
-export function createFakePhotoServices(_database: TestDatabase) {
-  return {};
+export function createFakePhotoServices(database: TestDatabase) {
+  const fileStore = getFakeFileStore(database);
+  return { fileStore, sharer: new FakeSharer(), imageDecoder: createFakeImageDecoder(fileStore) };
 }

@@ -1,5 +1,9 @@
 import type { PhotoServices } from '../../groups/photoServices';
+import { createDeviceFileStore } from '../deviceFileStore';
+import { deviceImageDecoder } from '../deviceImageDecoder';
+import { createDeviceSharer } from '../deviceSharer';
 
-export function createDevicePhotoServices(_storageName: string): PhotoServices {
-  return {};
+export function createDevicePhotoServices(storageName: string): PhotoServices {
+  const fileStore = createDeviceFileStore(storageName);
+  return { fileStore, sharer: createDeviceSharer(fileStore), imageDecoder: deviceImageDecoder };
 }

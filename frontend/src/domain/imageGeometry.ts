@@ -1,0 +1,10 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Scales `size` down, never up, so that its longer side is at most `maxSidePx`. */
+export function limitSize({ width, height }: Size, maxSidePx: number): Size {
+  const scale = Math.min(1, maxSidePx / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
