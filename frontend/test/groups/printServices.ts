@@ -1,5 +1,6 @@
+import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import type { TestDatabase } from '../testDatabase';
 
 export function createFakePrintServices(_database: TestDatabase) {
-  return {};
+  return { qrScanner: new FakeQrScanner() };
 }

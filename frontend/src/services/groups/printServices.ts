@@ -1,1 +1,5 @@
-export type PrintServices = object;
+import type { QrScanner } from '../qrScanner';
+
+export interface PrintServices {
+  qrScanner: QrScanner;
+}

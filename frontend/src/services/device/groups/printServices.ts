@@ -1,5 +1,6 @@
 import type { PrintServices } from '../../groups/printServices';
+import { deviceQrScanner } from '../deviceQrScanner';
 
 export function createDevicePrintServices(_storageName: string): PrintServices {
-  return {};
+  return { qrScanner: deviceQrScanner };
 }
