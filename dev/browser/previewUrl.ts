@@ -1,13 +1,13 @@
 import type { Settings } from '@fendertag/frontend/src/domain/settings';
 
-import { parseScenarioName, type Scenario } from '../scenarios/scenario';
+import { parseScenario, type Scenario } from '../scenarios/scenario';
 
 export const previewParams = new URLSearchParams(window.location.search);
 
 export function readScenario(): Scenario {
   const numericParams = [...previewParams].filter(([name]) => name.endsWith('Count') || name === 'seed');
   return {
-    name: parseScenarioName(previewParams.get('scenario')),
+    ...parseScenario((optionName) => previewParams.get(optionName)),
     parameters: Object.fromEntries(numericParams.map(([name, value]) => [name, Number(value)])),
   };
 }

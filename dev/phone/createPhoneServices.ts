@@ -4,21 +4,36 @@ import { reloadAppAsync } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { Storage } from 'expo-sqlite/kv-store';
 
-import { getStorageName, parseScenarioName, SCENARIO_NAMES, type ScenarioName } from '../scenarios/scenario';
+import { FakeBilling } from '../billing/FakeBilling';
+import {
+  BILLING_FAILURE_CODES,
+  getStorageName,
+  INITIAL_TIERS,
+  parseScenario,
+  SCENARIO_NAMES,
+} from '../scenarios/scenario';
 import { withScenario } from '../scenarios/withScenario';
 
-const SCENARIO_KEY = 'scenario';
-
-async function switchScenario(name: ScenarioName): Promise<void> {
-  await Storage.setItem(SCENARIO_KEY, name);
+async function setOptionAndReload(optionName: string, value: string | null): Promise<void> {
+  await (value === null ? Storage.removeItem(optionName) : Storage.setItem(optionName, value));
   await reloadAppAsync();
 }
 
-/** The device services, with the scenario that was chosen in the developer menu. */
+function createMenuItems(optionName: string, values: readonly (string | null)[]) {
+  return values.map((value) => ({
+    name: `${optionName}: ${value ?? 'default'}`,
+    callback: () => void setOptionAndReload(optionName, value),
+  }));
+}
+
+/** The device services with the fake store, and the options that were chosen in the developer menu. */
 export async function createPhoneServices(): Promise<Services> {
-  await registerDevMenuItems(
-    SCENARIO_NAMES.map((name) => ({ name: `Scenario: ${name}`, callback: () => void switchScenario(name) })),
-  );
-  const scenario = { name: parseScenarioName(await Storage.getItem(SCENARIO_KEY)), parameters: {} };
-  return withScenario(createDeviceServices(getStorageName(scenario)), scenario);
+  await registerDevMenuItems([
+    ...createMenuItems('scenario', SCENARIO_NAMES),
+    ...createMenuItems('tier', [null, ...INITIAL_TIERS]),
+    ...createMenuItems('billing', [null, ...BILLING_FAILURE_CODES]),
+  ]);
+  const scenario = parseScenario((optionName) => Storage.getItemSync(optionName));
+  const services = createDeviceServices(getStorageName(scenario));
+  return withScenario({ ...services, billing: new FakeBilling(scenario, Storage, services.clock) }, scenario);
 }

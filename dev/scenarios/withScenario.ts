@@ -5,23 +5,28 @@ import { updateSettings } from '@fendertag/frontend/src/db/settings';
 import type { Settings } from '@fendertag/frontend/src/domain/settings';
 import type { Services } from '@fendertag/frontend/src/services/services';
 
+import { createInitialEntitlement } from '../billing/FakeBilling';
 import { seedLargeBuild } from '../largeData/seedLargeBuild';
+import { seedFreeLimitBuild } from '../sampleData/seedFreeLimitBuild';
 import { seedSampleBuilds } from '../sampleData/seedSampleBuilds';
-import type { Scenario } from './scenario';
+import type { InitialTier, Scenario } from './scenario';
 
 const seededFlag = defineLocalValue<boolean>('isScenarioSeeded');
+const seededTier = defineLocalValue<InitialTier>('seededTier');
 
 async function seedScenario(transaction: Transaction, scenario: Scenario, services: Services): Promise<void> {
   if (await seededFlag.read(transaction)) return;
   if (scenario.name === 'sample') await seedSampleBuilds(transaction, services);
   if (scenario.name === 'large') await seedLargeBuild(transaction, services, scenario.parameters);
-  await cachedEntitlement.write(transaction, {
-    tier: 'pro',
-    trialEndsAt: null,
-    productId: null,
-    verifiedAt: transaction.now.toISOString(),
-  });
+  if (scenario.name === 'free-limit') await seedFreeLimitBuild(transaction);
   await seededFlag.write(transaction, true);
+}
+
+/** Caches the entitlement, so that the app starts on `initialTier` before the store has answered. */
+async function seedEntitlement(transaction: Transaction, initialTier: InitialTier): Promise<void> {
+  if ((await seededTier.read(transaction)) === initialTier) return;
+  await cachedEntitlement.write(transaction, createInitialEntitlement(initialTier, transaction.now));
+  await seededTier.write(transaction, initialTier);
 }
 
 /** Returns `services` with a database that receives the scenario's records once, and `settings` at every start. */
@@ -32,6 +37,7 @@ export function withScenario(services: Services, scenario: Scenario, settings: P
     await database.write(
       async (transaction) => {
         await seedScenario(transaction, scenario, services);
+        await seedEntitlement(transaction, scenario.initialTier);
         if (Object.keys(settings).length > 0) await updateSettings(transaction, settings);
       },
       { skipTierLimits: true },

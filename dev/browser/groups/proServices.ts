@@ -1,6 +1,9 @@
-import { unavailableBilling } from '@fendertag/frontend/src/services/device/unavailableBilling';
+import { systemClock } from '@fendertag/frontend/src/services/clock';
 import type { ProServices } from '@fendertag/frontend/src/services/groups/proServices';
 
+import { FakeBilling } from '../../billing/FakeBilling';
+import { readScenario } from '../previewUrl';
+
 export function createBrowserProServices(_storageName: string): ProServices {
-  return { billing: unavailableBilling };
+  return { billing: new FakeBilling(readScenario(), localStorage, systemClock) };
 }
