@@ -1,0 +1,1 @@
+export const DEV_SYNC_PORT = 8788;
