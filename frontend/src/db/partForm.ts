@@ -5,10 +5,11 @@ import { createCategories } from './categories';
 import type { Transaction } from './database';
 import { deletePartDraft } from './partDrafts';
 import { createPart, updateParts } from './parts';
+import { attachPhotos } from './photos';
 import { requireLiveRecord } from './readRecords';
 import { createRecord } from './saveRecords';
 
-// Saves a submitted part form: the part, the records created from its pickers, and the end of its draft.
+// Saves a submitted part form: the part, its new photos, the records created from its pickers, and the end of its draft.
 
 async function resolveReference<NewFields>(
   reference: Reference<NewFields>,
@@ -24,7 +25,7 @@ async function resolvePartFields(
   projectId: string,
   input: PartInput,
 ): Promise<FieldsOf<'part'>> {
-  const { category, donor, box, ...fields } = input;
+  const { category, donor, box, photos, ...fields } = input;
   return {
     ...fields,
     projectId,
@@ -44,6 +45,7 @@ async function resolvePartFields(
 export async function createPartFromForm(transaction: Transaction, projectId: string, input: PartInput): Promise<Part> {
   await requireLiveRecord(transaction, 'project', projectId);
   const part = await createPart(transaction, await resolvePartFields(transaction, projectId, input));
+  await attachPhotos(transaction, { type: 'part', id: part.id }, input.photos ?? []);
   await deletePartDraft(transaction, { projectId, partId: null });
   return part;
 }
@@ -57,6 +59,7 @@ export async function updatePartFromForm(transaction: Transaction, initialPart: 
   const isPriceChanged = 'priceCents' in changes || 'currency' in changes;
   const price = isPriceChanged ? { priceCents: fields.priceCents, currency: fields.currency } : {};
   await updateParts(transaction, [partId], { ...changes, ...price });
+  await attachPhotos(transaction, { type: 'part', id: partId }, input.photos ?? []);
   await deletePartDraft(transaction, { projectId, partId });
   return requireLiveRecord(transaction, 'part', partId);
 }

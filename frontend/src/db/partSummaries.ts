@@ -4,6 +4,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Box, Donor, Part } from '../domain/records';
 import { isLiveInProject, joinsLiveRecord } from './conditions';
 import type { Reader } from './database';
+import { selectOwnerPhotoId } from './photoCovers';
 import { boxes, categories, donors, parts } from './schema/recordTables';
 import { matchesPartSearch } from './searchConditions';
 
@@ -16,6 +17,8 @@ export interface PartSummary extends Pick<
   categoryId: string | null;
   donor: Pick<Donor, 'id' | 'year' | 'make' | 'model'> | null;
   box: Pick<Box, 'id' | 'name' | 'location'> | null;
+  /** The part's earliest photo. */
+  photoId: string | null;
 }
 
 interface PartSelection {
@@ -44,6 +47,7 @@ export function selectPartSummaries(
       categoryId: categories.id,
       donor: { id: donors.id, year: donors.year, make: donors.make, model: donors.model },
       box: { id: boxes.id, name: boxes.name, location: boxes.location },
+      photoId: selectOwnerPhotoId('part', parts.id),
     })
     .from(parts)
     .leftJoin(categories, joinsLiveRecord(parts.categoryId, categories))

@@ -1,6 +1,6 @@
 import type { PartSummary } from '../../db/partSummaries';
-import { IconSquare } from '../IconSquare';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 
 export function PartThumbnail({ part }: { part: PartSummary }) {
-  return <IconSquare icon={part.donor ? 'car-outline' : 'construct-outline'} size="thumbnail" />;
+  return <PhotoThumbnail photoId={part.photoId} icon={part.donor ? 'car-outline' : 'construct-outline'} />;
 }

@@ -5,6 +5,7 @@ import { formatDecimalInput } from '../decimal';
 import { formatMoneyInput, getPartPrice, parseMoney } from '../money';
 import { acceptValue, rejectValue, type ParseResult } from '../parseResult';
 import { DEFAULT_PART_STATUS, PART_STATUSES } from '../partStatus';
+import { stagedPhotosSchema, type StagedPhoto } from '../photos';
 import { parseQuantity, QUANTITY_FRACTION_DIGITS } from '../quantity';
 import type { FieldsOf } from '../records';
 import type { Settings } from '../settings';
@@ -20,6 +21,8 @@ export interface PartInput extends Omit<FieldsOf<'part'>, 'projectId' | 'categor
   category: NamedReference;
   donor: Reference<DonorInput>;
   box: NamedReference;
+  /** New photos to attach. */
+  photos?: StagedPhoto[];
 }
 
 export const partNameSchema = createRequiredTextSchema('Give the part a name.');
@@ -39,6 +42,7 @@ const partValuesSchema = z.object({
   box: z.custom<PartInput['box']>(),
   installDate: z.iso.date().nullable(),
   notes: z.string(),
+  photos: stagedPhotosSchema,
 });
 
 export type PartFormValues = z.infer<typeof partValuesSchema>;
@@ -64,6 +68,7 @@ export function createPartFormSchema(decimalSeparator: string, getNow: () => Dat
     box: values.box,
     installDate: unwrapField(context, 'installDate', validateInstallDate(values.installDate, getNow())),
     notes: unwrapField(context, 'notes', parseField(notesSchema, values.notes)),
+    photos: values.photos,
   }));
 }
 
@@ -103,6 +108,7 @@ export function createEmptyPartFormValues({
     box: null,
     installDate: null,
     notes: '',
+    photos: [],
   };
 }
 
@@ -127,6 +133,7 @@ export function createPartFormValues(
     box: part.box,
     installDate: part.installDate,
     notes: part.notes,
+    photos: [],
   };
 }
 

@@ -1,4 +1,5 @@
 export type PhotoRouteParams = {
   PhotoFolder: { projectId: string; folderId: string };
-  PhotoViewer: { photoId: string };
+  /** Swiping moves through `folderId`, or without one through the project's timeline. */
+  PhotoViewer: { photoId: string; folderId?: string | null };
 };

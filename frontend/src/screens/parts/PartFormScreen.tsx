@@ -6,6 +6,7 @@ import { FormLoader } from '../../components/form/FormLoader';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Notice } from '../../components/Notice';
 import { PartFields } from '../../components/parts/PartFields';
+import { PhotoField } from '../../components/photos/PhotoField';
 import type { PartDraft } from '../../db/partDrafts';
 import {
   createEmptyPartFormValues,
@@ -76,6 +77,13 @@ function PartForm({ title, projectId, initialPart, defaultValues, draft }: PartF
       }
     >
       {isDraftShown && <Notice icon="refresh" message="This is what you had typed before the app closed." />}
+      <PhotoField
+        control={form.control}
+        name="photos"
+        projectId={projectId}
+        owner={initialPart && { type: 'part', id: initialPart.id }}
+        draftTarget={{ projectId, partId: initialPart?.id ?? null }}
+      />
       <PartFields form={form} projectId={projectId} focusesName={!initialPart} />
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { TEMPORARY_DIRECTORY } from '../../domain/filePaths';
 import { createFileStore, type FileStore } from '../fileStore';
@@ -27,7 +28,8 @@ export function createDeviceFileStore(storageName: string): FileStore {
     },
     async listNames(directoryPath) {
       const directory = getDirectory(directoryPath);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+      // Directory.list blocks the JavaScript thread while it creates a native object for each of thousands of photos.
+      return directory.exists ? readDirectoryAsync(directory.uri) : [];
     },
     readBytes: async (path) => getFile(path).bytes(),
     readText: async (path) => getFile(path).text(),
