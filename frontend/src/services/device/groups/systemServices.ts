@@ -1,5 +1,7 @@
 import type { SystemServices } from '../../groups/systemServices';
+import { deviceSystemSearch } from '../deviceSystemSearch';
+import { deviceHomeWidget } from '../widget/deviceHomeWidget';
 
 export function createDeviceSystemServices(_storageName: string): SystemServices {
-  return {};
+  return { homeWidget: deviceHomeWidget, systemSearch: deviceSystemSearch, systemSearchLinks: deviceSystemSearch };
 }
