@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The equivalent of data_extraction_rules.xml for Android 11 and earlier. -->
+<full-backup-content>
+  <include domain="file" path="SQLite" />
+  <include domain="file" path="." requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
