@@ -148,7 +148,7 @@ export const photos = sqliteTable(
     height: integer().notNull(),
   },
   (table) => [
-    index('photosByProject').on(table.projectId, table.deletedAt, table.takenAt, table.id),
+    index('photosByProject').on(table.projectId, table.deletedAt, table.takenAt, table.id, table.folderId),
     index('photosByFolder').on(table.folderId, table.deletedAt, table.takenAt, table.id),
     createSearchIndex('photosForSearch', table.searchText),
     createDeletedIndex('photosInTrash', table.deletedAt),
