@@ -219,7 +219,7 @@ CREATE TABLE `photos` (
 	`height` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `photosByProject` ON `photos` (`projectId`,`deletedAt`,`takenAt`,`id`);--> statement-breakpoint
+CREATE INDEX `photosByProject` ON `photos` (`projectId`,`deletedAt`,`takenAt`,`id`,`folderId`);--> statement-breakpoint
 CREATE INDEX `photosByFolder` ON `photos` (`folderId`,`deletedAt`,`takenAt`,`id`);--> statement-breakpoint
 CREATE INDEX `photosForSearch` ON `photos` (`searchText`) WHERE searchText > '';--> statement-breakpoint
 CREATE INDEX `photosInTrash` ON `photos` (`deletedAt`) WHERE deletedAt IS NOT NULL;--> statement-breakpoint
