@@ -1,7 +1,10 @@
 import type { PrintServices } from '@fendertag/frontend/src/services/groups/printServices';
 
+import { createBrowserFileStore } from '../browserFileStore';
+import { createBrowserPrinter } from '../browserPrinter';
 import { browserQrScanner } from '../browserQrScanner';
 
-export function createBrowserPrintServices(_storageName: string): PrintServices {
-  return { qrScanner: browserQrScanner };
+export function createBrowserPrintServices(storageName: string): PrintServices {
+  const fileStore = createBrowserFileStore(storageName);
+  return { printer: createBrowserPrinter(fileStore), qrScanner: browserQrScanner };
 }

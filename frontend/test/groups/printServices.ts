@@ -1,6 +1,8 @@
+import { getFakeFileStore } from '../fakes/fakeFileStore';
+import { FakePrinter } from '../fakes/FakePrinter';
 import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import type { TestDatabase } from '../testDatabase';
 
-export function createFakePrintServices(_database: TestDatabase) {
-  return { qrScanner: new FakeQrScanner() };
+export function createFakePrintServices(database: TestDatabase) {
+  return { printer: new FakePrinter(getFakeFileStore(database)), qrScanner: new FakeQrScanner() };
 }

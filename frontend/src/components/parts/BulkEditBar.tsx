@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { FieldsOf } from '../../domain/records';
+import { useBoxes } from '../../hooks/useBoxes';
 import { useCategories } from '../../hooks/useCategories';
 import { useDonors } from '../../hooks/useDonors';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePartActions } from '../../hooks/useParts';
 import { useDeleteRecords } from '../../hooks/useTrash';
 import { showMessage } from '../../store/messageStore';
+import { BoxFormSheet } from '../boxes/BoxFormSheet';
 import { PickerSheet } from '../PickerSheet';
 import { SelectionBar } from '../SelectionBar';
-import { createCategoryOptions, createDonorOptions } from './referenceOptions';
+import { createBoxOptions, createCategoryOptions, createDonorOptions } from './referenceOptions';
 import { StatusPickerSheet } from './StatusPickerSheet';
 
 interface BulkEditBarProps {
@@ -25,9 +27,10 @@ export function BulkEditBar({ projectId, partIds, onSelectAll, onEndSelection }:
   const { formatCount } = useFormatters();
   const categories = useCategories(projectId).data;
   const donors = useDonors(projectId).data;
+  const boxes = useBoxes(projectId).data;
   const { updateParts } = usePartActions();
   const deleteRecords = useDeleteRecords();
-  const [openPicker, setOpenPicker] = useState<'category' | 'status' | 'donor' | null>(null);
+  const [openPicker, setOpenPicker] = useState<'category' | 'status' | 'donor' | 'box' | 'newBox' | null>(null);
   const closePicker = () => setOpenPicker(null);
 
   async function applyChanges(changes: Partial<FieldsOf<'part'>>) {
@@ -51,6 +54,7 @@ export function BulkEditBar({ projectId, partIds, onSelectAll, onEndSelection }:
           { label: 'Category', icon: 'albums-outline', onPress: () => setOpenPicker('category') },
           { label: 'Status', icon: 'flag-outline', onPress: () => setOpenPicker('status') },
           { label: 'Donor', icon: 'car-outline', onPress: () => setOpenPicker('donor') },
+          { label: 'Box', icon: 'cube-outline', onPress: () => setOpenPicker('box') },
           { label: 'Delete', icon: 'trash-outline', onPress: deleteParts },
         ]}
       />
@@ -70,6 +74,23 @@ export function BulkEditBar({ projectId, partIds, onSelectAll, onEndSelection }:
           title="Donor vehicle"
           options={createDonorOptions(donors)}
           onSelect={(donorId) => applyChanges({ donorId })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'box' && (
+        <PickerSheet
+          title="Move to box"
+          options={createBoxOptions(boxes)}
+          onSelect={(boxId) => applyChanges({ boxId })}
+          createAction={{ label: 'New box', onPress: () => setOpenPicker('newBox') }}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'newBox' && boxes && (
+        <BoxFormSheet
+          projectId={projectId}
+          projectBoxes={boxes}
+          onSaved={(box) => applyChanges({ boxId: box.id })}
           onClose={closePicker}
         />
       )}

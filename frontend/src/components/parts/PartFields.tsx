@@ -6,6 +6,7 @@ import { DateField } from '../form/DateField';
 import { FieldRow } from '../form/Field';
 import { NotesField } from '../form/NotesField';
 import { TextField } from '../form/TextField';
+import { BoxField } from './BoxField';
 import { CategoryField } from './CategoryField';
 import { DonorField } from './DonorField';
 import { PriceField } from './PriceField';
@@ -58,6 +59,7 @@ export function PartFields({ form: { control, setValue }, projectId, focusesName
         <WeightField control={control} />
       </FieldRow>
       <FieldRow>
+        <BoxField control={control} projectId={projectId} />
         <DateField
           control={control}
           name="installDate"

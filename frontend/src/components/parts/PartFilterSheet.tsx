@@ -11,8 +11,10 @@ import {
 } from '../../domain/partFilter';
 import { PART_STATUS_LABELS, PART_STATUSES } from '../../domain/partStatus';
 import { formatVehicleName } from '../../domain/vehicle';
+import { useBoxes } from '../../hooks/useBoxes';
 import { useDonors } from '../../hooks/useDonors';
 import { useFormatters } from '../../hooks/useFormatters';
+import { BoxSelectionField } from '../boxes/BoxSelectionField';
 import { Button } from '../Button';
 import { Chip, ChipGroup } from '../Chip';
 import { Field } from '../form/Field';
@@ -67,6 +69,7 @@ export function PartFilterSheet({
 }: PartFilterSheetProps) {
   const { formatCount, isMoneyHidden } = useFormatters();
   const donors = useDonors(projectId).data ?? [];
+  const boxes = useBoxes(projectId).data ?? [];
   const sortOrders = PART_SORT_ORDERS.filter((order) => order !== 'price' || !isMoneyHidden);
 
   function changeFilter(changes: Partial<PartFilter>) {
@@ -99,6 +102,14 @@ export function PartFilterSheet({
           selectedValues={filter.statuses}
           onChange={(statuses) => changeFilter({ statuses })}
         />
+        {boxes.length > 0 && (
+          <BoxSelectionField
+            placeholder="Any"
+            boxes={boxes}
+            selectedIds={filter.boxIds}
+            onChange={(boxIds) => changeFilter({ boxIds })}
+          />
+        )}
         <FilterGroup
           label="Donor"
           options={donors.map((donor) => ({ value: donor.id, label: formatVehicleName(donor) }))}

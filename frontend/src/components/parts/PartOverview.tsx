@@ -9,6 +9,7 @@ import type { Part } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePartActions } from '../../hooks/useParts';
+import { PartBoxRow } from '../boxes/PartBoxRow';
 import { RowGroup } from '../Card';
 import { DonorLink } from '../donors/DonorLink';
 import { Icon } from '../Icon';
@@ -47,8 +48,8 @@ function StatusButton({ part }: { part: Part }) {
   );
 }
 
-/** The name, status, figures, donor and reference fields of Part detail. */
-export function PartOverview({ detail: { part, category, donor } }: { detail: PartDetail }) {
+/** The name, status, figures, donor, box and reference fields of Part detail. */
+export function PartOverview({ detail: { part, category, donor, box } }: { detail: PartDetail }) {
   const { formatDate, formatMoney, formatNumber, formatWeight } = useFormatters();
   const price = getPartPrice(part);
   const unitPrice = getUnitPrice(price, part.quantity);
@@ -84,6 +85,7 @@ export function PartOverview({ detail: { part, category, donor } }: { detail: Pa
       </StatTileGroup>
       {donor && <DonorLink donor={donor} />}
       <RowGroup>
+        {box && <PartBoxRow box={box} />}
         {part.partNumber !== null && <DetailRow icon="barcode-outline" label="Part number" value={part.partNumber} />}
         {part.supplier !== null && <DetailRow icon="storefront-outline" label="Supplier" value={part.supplier} />}
         <DetailRow

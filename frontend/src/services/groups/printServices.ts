@@ -1,5 +1,7 @@
+import type { Printer } from '../printer';
 import type { QrScanner } from '../qrScanner';
 
 export interface PrintServices {
+  printer: Printer;
   qrScanner: QrScanner;
 }

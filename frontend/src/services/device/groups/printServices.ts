@@ -1,6 +1,7 @@
 import type { PrintServices } from '../../groups/printServices';
+import { devicePrinter } from '../devicePrinter';
 import { deviceQrScanner } from '../deviceQrScanner';
 
 export function createDevicePrintServices(_storageName: string): PrintServices {
-  return { qrScanner: deviceQrScanner };
+  return { printer: devicePrinter, qrScanner: deviceQrScanner };
 }
