@@ -11,7 +11,7 @@ export class UserFacingError extends Error {
 
 const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space/i;
 
-function isStorageFullError(error: unknown): boolean {
+export function isStorageFullError(error: unknown): boolean {
   return error instanceof Error && (STORAGE_FULL_PATTERN.test(error.message) || isStorageFullError(error.cause));
 }
 
