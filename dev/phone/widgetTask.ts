@@ -1,4 +1,4 @@
-import { registerWidgetTask } from '@fendertag/frontend/src/services/device/widget/deviceHomeWidget';
+import { registerWidgetTask } from '@fendertag/frontend/src/services/device/widget/deviceHomeWidget.android';
 import { widgetTheme } from '@fendertag/frontend/src/theme/widgetTheme';
 
 registerWidgetTask(widgetTheme);
