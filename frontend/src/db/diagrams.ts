@@ -3,8 +3,10 @@ import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { Diagram, Wire } from '../domain/records';
 import type { DiagramContent } from '../domain/wiring/diagramContent';
 import { includeWiredPins, MAX_PIN_COUNT } from '../domain/wiring/pins';
+import type { Viewport } from '../domain/wiring/viewport';
 import { isLive, isLiveInProject, joinsLiveRecord } from './conditions';
 import type { Reader } from './database';
+import { defineLocalValue, type LocalValue } from './localValues';
 import { findLiveRecord, getRecordColumns, selectRecords } from './readRecords';
 import { canvasNotes, diagramComponents, diagrams, parts, wires } from './schema/recordTables';
 
@@ -39,7 +41,7 @@ export function listWires(reader: Reader, diagramId: string): Promise<Wire[]> {
   });
 }
 
-async function readContent(reader: Reader, diagram: Diagram): Promise<DiagramContent> {
+export async function readDiagramContent(reader: Reader, diagram: Diagram): Promise<DiagramContent> {
   const components = await reader.orm
     .select({ ...getRecordColumns(diagramComponents), partId: parts.id })
     .from(diagramComponents)
@@ -56,12 +58,17 @@ async function readContent(reader: Reader, diagram: Diagram): Promise<DiagramCon
 
 export async function findDiagramContent(reader: Reader, diagramId: string): Promise<DiagramContent | null> {
   const diagram = await findLiveRecord(reader, 'diagram', diagramId);
-  return diagram && readContent(reader, diagram);
+  return diagram && readDiagramContent(reader, diagram);
 }
 
 /** Reads every diagram of a project, in natural order of their names. */
 export async function listDiagramContents(reader: Reader, projectId: string): Promise<DiagramContent[]> {
   const contents: DiagramContent[] = [];
-  for (const diagram of await listDiagrams(reader, projectId)) contents.push(await readContent(reader, diagram));
+  for (const diagram of await listDiagrams(reader, projectId)) contents.push(await readDiagramContent(reader, diagram));
   return contents;
+}
+
+/** Device-local, so that panning neither versions nor syncs the diagram. */
+export function getSavedViewport(diagramId: string): LocalValue<Viewport> {
+  return defineLocalValue(`diagramViewport:${diagramId}`);
 }

@@ -1,5 +1,5 @@
 import { groupByKey } from '../collections';
-import { getCenter, listSegments } from './geometry';
+import { getCenter, getLongestSegment } from './geometry';
 import { listTerminals, type ComponentLayout, type DiagramLayout, type NoteLayout, type WireLayout } from './layout';
 import { FONT_SIZES, getPinY, NODE_PADDING, NOTE_LINE_HEIGHT, PIN_TEXT_INSET } from './nodes';
 import {
@@ -34,6 +34,7 @@ const TITLE_CENTER_OFFSET = 19;
 // In screen points. Smaller text is unreadable, and omitting it bounds the element count of a zoomed-out view.
 const MIN_SCREEN_FONT_SIZE = 4;
 const MIN_SCREEN_WIRE_WIDTH = 1;
+export const MIN_TERMINAL_ZOOM = 0.28;
 
 function drawWires(wires: WireLayout[], colors: DiagramColors, zoom: number): Shape[] {
   const strokeWidth = Math.max(WIRE_WIDTH, MIN_SCREEN_WIRE_WIDTH / zoom);
@@ -63,9 +64,7 @@ function drawWires(wires: WireLayout[], colors: DiagramColors, zoom: number): Sh
 /** Draws the label along the wire's longest segment. */
 function drawWireLabel({ id, label, points }: WireLayout, colors: DiagramColors): Shape[] {
   if (!label) return [];
-  const segment = listSegments(points).reduce((longest, other) =>
-    other.width + other.height > longest.width + longest.height ? other : longest,
-  );
+  const segment = getLongestSegment(points);
   const fontSize = FONT_SIZES.wireLabel;
   const text = truncateText(label, fontSize, segment.width + segment.height - 2 * NODE_PADDING);
   const length = estimateTextWidth(text, fontSize) + WIRE_LABEL_HEIGHT / 2;
@@ -144,7 +143,7 @@ export function drawDiagram({ components, wires, notes }: DiagramLayout, colors:
     createPathShape('components', componentOutlines, componentStyle),
     isReadable(FONT_SIZES.title) ? components.map((component) => drawTitle(component, colors)) : [],
     isReadable(FONT_SIZES.pin) ? components.flatMap((component) => drawPinTexts(component, colors)) : [],
-    isReadable(2 * TERMINAL_RADIUS) ? drawTerminals(components, colors) : [],
+    zoom >= MIN_TERMINAL_ZOOM ? drawTerminals(components, colors) : [],
     createPathShape('notes', noteOutlines, { fill: colors.note }),
     isReadable(FONT_SIZES.note) ? notes.flatMap((note) => drawNoteText(note, colors)) : [],
   ]

@@ -69,3 +69,16 @@ export function getBounds(shapes: (Point & Partial<Size>)[]): Rect {
 export function listSegments(points: Point[]): Rect[] {
   return points.slice(1).map((_, index) => getBounds(points.slice(index, index + 2)));
 }
+
+export function getLongestSegment(points: Point[]): Rect {
+  return listSegments(points).reduce((longest, segment) =>
+    segment.width + segment.height > longest.width + longest.height ? segment : longest,
+  );
+}
+
+export function getDistanceToRect({ x, y }: Point, rect: Rect): number {
+  return Math.hypot(
+    Math.max(rect.x - x, 0, x - rect.x - rect.width),
+    Math.max(rect.y - y, 0, y - rect.y - rect.height),
+  );
+}

@@ -1,7 +1,7 @@
 import { groupByKey, indexById } from '../collections';
 import type { CanvasNote, DiagramComponent, Wire } from '../records';
 import type { DiagramContent } from './diagramContent';
-import { getBounds, getCenter, snapToGrid, type Point, type Rect } from './geometry';
+import { getBounds, getCenter, getLongestSegment, snapToGrid, type Point, type Rect } from './geometry';
 import {
   FONT_SIZES,
   getPinY,
@@ -12,7 +12,7 @@ import {
   PIN_TEXT_INSET,
   type DiagramNode,
 } from './nodes';
-import { formatPin, listPinNumbers, type PinReference } from './pins';
+import { formatPin, getWirePins, listAttachedWires, listPinNumbers, type PinReference } from './pins';
 import { routeWires, type Direction, type Port } from './routing';
 import { truncateText } from './textLayout';
 
@@ -54,7 +54,7 @@ function createTerminal({ id, rect }: MeasuredComponent, pin: number, direction:
 }
 
 function getDirectionToward(rect: Rect, targetX: number): Direction {
-  return getCenter(rect).x <= targetX ? 1 : -1;
+  return rect.x <= targetX ? 1 : -1;
 }
 
 /** Components side by side are wired between their facing edges; stacked ones on the side nearer `centerX`. */
@@ -93,14 +93,17 @@ function layOutNote(note: CanvasNote): NoteLayout {
   return { type: 'canvasNote', id: note.id, rect, lines: listNoteLines(note.text) };
 }
 
-export function layOutDiagram(content: Omit<DiagramContent, 'diagram'>): DiagramLayout {
+type DiagramRecords = Omit<DiagramContent, 'diagram'>;
+
+/** Lays out `content`, which is a subset of a diagram whose components are `allComponents`. */
+function layOutRecords(content: DiagramRecords, allComponents: DiagramComponent[]): DiagramLayout {
   const components = content.components.map((component) => ({
     ...component,
     rect: { ...snapToGrid(component), ...measureComponent(component) },
   }));
   const notes = content.notes.map(layOutNote);
   const componentsById = indexById(components);
-  const centerX = getCenter(getBounds(components.map(({ rect }) => rect))).x;
+  const centerX = getCenter(getBounds(allComponents)).x;
 
   const requests = content.wires.flatMap((wire) => {
     const from = componentsById.get(wire.fromComponentId);
@@ -129,16 +132,41 @@ export function layOutDiagram(content: Omit<DiagramContent, 'diagram'>): Diagram
   };
 }
 
-export function listLayoutItems({ components, wires, notes }: DiagramLayout): { id: string; rect: Rect }[] {
-  return [...components, ...wires, ...notes];
+const layoutsByContent = new WeakMap<DiagramRecords, DiagramLayout>();
+
+/** Memoized by the identity of `content`, so the canvas and the diagram's card route its wires once between them. */
+export function layOutDiagram(content: DiagramRecords): DiagramLayout {
+  const layout = layoutsByContent.get(content) ?? layOutRecords(content, content.components);
+  layoutsByContent.set(content, layout);
+  return layout;
+}
+
+/** Lays out one node at `position` with its wires only, so the cost of a drag step is independent of diagram size. */
+export function layOutMovedNode(content: DiagramRecords, nodeId: string, position: Point): DiagramLayout {
+  const wires = listAttachedWires(content.wires, nodeId);
+  const nodeIds = new Set([nodeId, ...wires.flatMap(getWirePins).map((end) => end.componentId)]);
+  const selectNodes = <Node extends { id: string }>(nodes: Node[]) =>
+    nodes.filter(({ id }) => nodeIds.has(id)).map((node) => (node.id === nodeId ? { ...node, ...position } : node));
+  const layout = layOutRecords(
+    { components: selectNodes(content.components), wires, notes: selectNodes(content.notes) },
+    content.components,
+  );
+  return { ...layout, components: layout.components.filter(({ id }) => id === nodeId) };
 }
 
 export function listTerminals(components: ComponentLayout[]): Terminal[] {
   return components.flatMap(({ pins }) => pins.flatMap((pin) => pin.terminals));
 }
 
-export function getLayoutBounds(layout: DiagramLayout): Rect {
-  return getBounds(listLayoutItems(layout).map(({ rect }) => rect));
+export function getLayoutBounds({ components, wires, notes }: DiagramLayout): Rect {
+  return getBounds([...components, ...wires, ...notes].map(({ rect }) => rect));
+}
+
+/** Returns the area that identifies a record: a node's rectangle, or the segment that carries a wire's label. */
+export function findRecordRect({ components, wires, notes }: DiagramLayout, recordId: string | undefined): Rect | null {
+  const wire = wires.find(({ id }) => id === recordId);
+  if (wire) return getLongestSegment(wire.points);
+  return [...components, ...notes].find(({ id }) => id === recordId)?.rect ?? null;
 }
 
 export function filterLayout(

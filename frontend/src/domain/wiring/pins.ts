@@ -45,6 +45,10 @@ export function validateWireEnds(ends: WireEnds, otherWires: WireEnds[]): string
   return isDuplicate ? 'A wire already joins these two pins.' : null;
 }
 
+export function listAttachedWires(wires: Wire[], componentId: string): Wire[] {
+  return wires.filter((wire) => wire.fromComponentId === componentId || wire.toComponentId === componentId);
+}
+
 /** Returns the wires that lowering a component's pin count to `pinCount` removes. */
 export function listWiresAbovePinCount(wires: Wire[], componentId: string, pinCount: number): Wire[] {
   return wires.filter((wire) => getWirePins(wire).some((end) => end.componentId === componentId && end.pin > pinCount));
