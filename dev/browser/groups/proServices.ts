@@ -3,7 +3,12 @@ import type { ProServices } from '@fendertag/frontend/src/services/groups/proSer
 
 import { FakeBilling } from '../../billing/FakeBilling';
 import { readScenario } from '../previewUrl';
+import { createScriptedSpeechRecognizer } from '../scriptedSpeechRecognizer';
 
 export function createBrowserProServices(_storageName: string): ProServices {
-  return { billing: new FakeBilling(readScenario(), localStorage, systemClock) };
+  return {
+    billing: new FakeBilling(readScenario(), localStorage, systemClock),
+    keepAwake: { activate() {}, deactivate() {} },
+    speechRecognizer: createScriptedSpeechRecognizer(),
+  };
 }

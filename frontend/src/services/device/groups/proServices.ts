@@ -1,6 +1,13 @@
 import type { ProServices } from '../../groups/proServices';
-import { unavailableBilling } from '../unavailableBilling';
+import { deviceBilling } from '../deviceBilling';
+import { deviceKeepAwake } from '../deviceKeepAwake';
+import { readDeviceLocale } from '../deviceLocale';
+import { createDeviceSpeechRecognizer } from '../deviceSpeechRecognizer';
 
 export function createDeviceProServices(_storageName: string): ProServices {
-  return { billing: unavailableBilling };
+  return {
+    billing: deviceBilling,
+    keepAwake: deviceKeepAwake,
+    speechRecognizer: createDeviceSpeechRecognizer(readDeviceLocale().languageTag),
+  };
 }
