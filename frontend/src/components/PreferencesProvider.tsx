@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { createFormatters } from '../domain/formatters';
 import { FormattersContext } from '../hooks/useFormatters';
+import { useIsGarageMode } from '../hooks/useGarageMode';
 import { useServices } from '../hooks/useServices';
 import { useSetting } from '../store/settingsStore';
 import { darkTheme, garageTheme, lightTheme } from '../theme/themes';
@@ -23,7 +24,7 @@ export function ThemeProvider({ isGarage, children }: { isGarage: boolean; child
 /** Derives the theme and the formatters from the settings, so that no screen reads those switches. */
 export function PreferencesProvider({ children }: { children: ReactNode }) {
   const { languageTag } = useServices().locale;
-  const isGarage = useSetting('garageMode');
+  const isGarage = useIsGarageMode();
   const hideMoney = useSetting('hideMoney');
   const weightUnit = useSetting('weightUnit');
   const currency = useSetting('currency');

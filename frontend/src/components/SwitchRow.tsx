@@ -2,32 +2,39 @@ import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { Icon } from './Icon';
+import { ProLock } from './ProLock';
 import { Row, type RowProps } from './Row';
 
 interface SwitchRowProps extends Pick<RowProps, 'subtitle' | 'icon' | 'disabled'> {
   title: string;
   isOn: boolean;
+  /** Shows the Pro lock in place of the switch. `onChange` is still called. */
+  isLocked?: boolean;
   onChange: (isOn: boolean) => unknown;
 }
 
-/** The whole row is the switch, because the system's switch does not grow to the garage touch target. */
-export function SwitchRow({ title, isOn, onChange, ...rowProps }: SwitchRowProps) {
+function SwitchTrack({ isOn }: { isOn: boolean }) {
   const styles = useStyles();
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <View style={[styles.thumb, isOn && styles.activeThumb]}>
+        {isOn && <Icon name="checkmark" size="smallIcon" color="primary" />}
+      </View>
+    </View>
+  );
+}
+
+/** The whole row is the switch, because the system's switch does not grow to the garage touch target. */
+export function SwitchRow({ title, isOn, isLocked, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <Row
       {...rowProps}
       title={title}
       role="switch"
-      aria-label={title}
+      aria-label={isLocked ? `${title}, needs Pro` : title}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={
-        <View style={[styles.track, isOn && styles.activeTrack]}>
-          <View style={[styles.thumb, isOn && styles.activeThumb]}>
-            {isOn && <Icon name="checkmark" size="smallIcon" color="primary" />}
-          </View>
-        </View>
-      }
+      trailing={isLocked ? <ProLock /> : <SwitchTrack isOn={isOn} />}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Project } from '../../domain/records';
+import { useGarageModeSwitch } from '../../hooks/useGarageMode';
 import { useDeleteRecords } from '../../hooks/useTrash';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { MenuButton } from '../MenuButton';
@@ -10,6 +11,7 @@ import type { MenuItem } from '../MenuSheet';
 export function ProjectMenu({ project }: { project: Project }) {
   const navigation = useNavigation();
   const deleteRecords = useDeleteRecords();
+  const { toggleGarageMode, ...switchState } = useGarageModeSwitch();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const projectId = project.id;
 
@@ -18,6 +20,7 @@ export function ProjectMenu({ project }: { project: Project }) {
   }
 
   const items: MenuItem[] = [
+    { label: 'Garage mode', icon: 'hand-left-outline', switchState, onPress: toggleGarageMode },
     { label: 'Export', icon: 'share-outline', onPress: () => navigation.navigate('Export', { projectId }) },
     {
       label: 'Import parts',

@@ -9,6 +9,7 @@ import { BulkEditBar } from '../../components/parts/BulkEditBar';
 import { CategoryHeader } from '../../components/parts/CategoryHeader';
 import { PartListControls } from '../../components/parts/PartListControls';
 import { PartRow } from '../../components/parts/PartRow';
+import { FreeTierBanner } from '../../components/pro/FreeTierBanner';
 import { ProjectTotals } from '../../components/projects/ProjectTotals';
 import { QueryView } from '../../components/QueryView';
 import type { PartSection } from '../../db/partList';
@@ -83,6 +84,7 @@ export function PartsScreen({ projectId }: ProjectTabProps) {
             ListHeaderComponent={
               <>
                 <ProjectTotals projectId={projectId} totals={totals} />
+                <FreeTierBanner />
                 <PartListControls
                   query={query}
                   list={list}

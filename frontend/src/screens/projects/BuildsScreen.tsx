@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { List } from '../../components/List';
 import { PartDraftNotices } from '../../components/parts/PartDraftNotices';
+import { FreeTierBanner } from '../../components/pro/FreeTierBanner';
 import { ProjectCard } from '../../components/projects/ProjectCard';
 import { QueryView } from '../../components/QueryView';
 import { BrandScreen } from '../../components/Screen';
@@ -37,6 +38,7 @@ export function BuildsScreen() {
                 data={summaries}
                 keyExtractor={({ project }) => project.id}
                 ListHeaderComponent={<PartDraftNotices />}
+                ListFooterComponent={<FreeTierBanner />}
                 renderItem={({ item }) => (
                   <ProjectCard
                     summary={item}
