@@ -1,5 +1,10 @@
 import type { ImportServices } from '@fendertag/frontend/src/services/groups/importServices';
 
-export function createBrowserImportServices(_storageName: string): ImportServices {
-  return {};
+import { createBrowserArchiver } from '../browserArchiver';
+import { createBrowserDocumentPicker } from '../browserDocumentPicker';
+import { createBrowserFileStore } from '../browserFileStore';
+
+export function createBrowserImportServices(storageName: string): ImportServices {
+  const fileStore = createBrowserFileStore(storageName);
+  return { documentPicker: createBrowserDocumentPicker(fileStore), archiver: createBrowserArchiver(fileStore) };
 }

@@ -1,1 +1,7 @@
-export type ImportServices = object;
+import type { Archiver } from '../archiver';
+import type { DocumentPicker } from '../documentPicker';
+
+export interface ImportServices {
+  documentPicker: DocumentPicker;
+  archiver: Archiver;
+}

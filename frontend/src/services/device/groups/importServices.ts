@@ -1,5 +1,9 @@
 import type { ImportServices } from '../../groups/importServices';
+import { createDeviceArchiver } from '../deviceArchiver';
+import { createDeviceDocumentPicker } from '../deviceDocumentPicker';
+import { createDeviceFileStore } from '../deviceFileStore';
 
-export function createDeviceImportServices(_storageName: string): ImportServices {
-  return {};
+export function createDeviceImportServices(storageName: string): ImportServices {
+  const fileStore = createDeviceFileStore(storageName);
+  return { documentPicker: createDeviceDocumentPicker(fileStore), archiver: createDeviceArchiver(fileStore) };
 }
