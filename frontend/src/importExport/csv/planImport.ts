@@ -1,0 +1,87 @@
+import { groupByKey } from '../../domain/collections';
+import { getPartPrice, type Money } from '../../domain/money';
+import type { SpreadsheetPart } from '../../domain/spreadsheetPart';
+import type { PriceCell } from './cellParsers';
+import { classifyRows, type SkippedRow } from './classifyRows';
+import { findColumn, PRICE_FIELDS, type Column, type ColumnField } from './columnFields';
+import { resolveFileFormat, type FileFormat, type FormatQuestion, type ImportContext } from './fileFormat';
+import { guessColumns } from './guessColumns';
+import { findHeaderCurrency, findHeaderWeightUnit } from './headerRules';
+import { readPart, type CellIssue, type PriceIssue, type RowFormat } from './readPart';
+import type { Table } from './readTable';
+
+/** A file and how the builder has chosen to read it. */
+export interface ImportDraft {
+  table: Table;
+  columns: Column[];
+  answers: Partial<FileFormat>;
+}
+
+/** What the builder typed for a row: a name that makes a skipped row a part, or a total for an unreadable price. */
+export type RowCorrection = { rowNumber: number; name: string } | { rowNumber: number; price: PriceCell };
+
+export interface ImportPlan {
+  parts: SpreadsheetPart[];
+  costs: Money[];
+  /** `parts` is provisional until the draft has an answer to each of these. */
+  questions: FormatQuestion[];
+  priceIssues: PriceIssue[];
+  cellIssues: CellIssue[];
+  skippedRows: SkippedRow[];
+}
+
+export function createImportDraft(table: Table): ImportDraft {
+  return { table, columns: guessColumns(table), answers: {} };
+}
+
+/** Returns the currency of prices without a sign: the one in the header, or else the device's. */
+function findDefaultCurrency(columns: Column[], deviceCurrency: string): string {
+  const priceColumns = columns.filter(({ field }) => PRICE_FIELDS.includes(field));
+  return priceColumns.map(({ header }) => findHeaderCurrency(header, deviceCurrency)).find(Boolean) ?? deviceCurrency;
+}
+
+function sumPrices(parts: SpreadsheetPart[]): Money[] {
+  const prices = parts.flatMap((part) => getPartPrice(part) ?? []);
+  return [...groupByKey(prices, (price) => price.currency)].map(([currency, group]) => ({
+    currency,
+    cents: group.reduce((sum, price) => sum + price.cents, 0),
+  }));
+}
+
+/** A later correction replaces an earlier one. */
+function indexCorrections(corrections: RowCorrection[]) {
+  const namesByRowNumber = new Map<number, string>();
+  const pricesByRowNumber = new Map<number, PriceCell>();
+  for (const correction of corrections) {
+    if ('name' in correction) namesByRowNumber.set(correction.rowNumber, correction.name);
+    else pricesByRowNumber.set(correction.rowNumber, correction.price);
+  }
+  return { namesByRowNumber, pricesByRowNumber };
+}
+
+/** Works out what importing `draft` would create. It writes nothing. */
+export function planImport(draft: ImportDraft, corrections: RowCorrection[], context: ImportContext): ImportPlan {
+  const { table, columns, answers } = draft;
+  const { namesByRowNumber, pricesByRowNumber } = indexCorrections(corrections);
+  const rows = classifyRows(table, columns, namesByRowNumber);
+  const { format, questions } = resolveFileFormat({ rows, columns, delimiter: table.delimiter, answers }, context);
+  const getWeightUnit = (field: ColumnField) =>
+    findHeaderWeightUnit(findColumn(columns, field)?.header ?? '') ?? context.weightUnit;
+  const rowFormat: RowFormat = {
+    ...format,
+    currency: findDefaultCurrency(columns, context.currency),
+    weightUnits: { totalWeight: getWeightUnit('totalWeight'), unitWeight: getWeightUnit('unitWeight') },
+    now: context.now,
+  };
+
+  const readings = rows.partRows.map((row) => readPart(row, rowFormat, pricesByRowNumber.get(row.rowNumber)));
+  const parts = readings.map((reading) => reading.part);
+  return {
+    parts,
+    costs: sumPrices(parts),
+    questions,
+    priceIssues: readings.flatMap((reading) => reading.priceIssue ?? []),
+    cellIssues: readings.flatMap((reading) => reading.cellIssues),
+    skippedRows: rows.skippedRows,
+  };
+}
