@@ -1,3 +1,4 @@
 export type ImportRouteParams = {
   ImportParts: { projectId: string };
+  Restore: undefined;
 };
