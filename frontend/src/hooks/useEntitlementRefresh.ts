@@ -21,7 +21,7 @@ export function useEntitlementRefresh(): void {
   const updateSettings = useUpdateSettings();
   const garageMode = useSetting('garageMode');
   const isForeground = useIsForeground();
-  const expiryMs = useEntitlementStore(({ entitlement }) => entitlement && getExpiryDate(entitlement)?.getTime());
+  const publishedState = useEntitlementStore();
 
   async function queryStore(): Promise<void> {
     const previousEntitlement = getPublishedEntitlement();
@@ -47,10 +47,12 @@ export function useEntitlementRefresh(): void {
     if (isForeground) void refreshEntitlement();
   }, [isForeground]);
 
+  // Each refresh publishes a new state, so a timer that fires before the expiry is set again.
   useEffect(() => {
-    const delayMs = (expiryMs ?? 0) - clock.getNow().getTime();
+    const expiryDate = publishedState.entitlement && getExpiryDate(publishedState.entitlement);
+    const delayMs = expiryDate ? expiryDate.getTime() - clock.getNow().getTime() : 0;
     if (!isForeground || delayMs <= 0) return undefined;
     const timer = setTimeout(() => void refreshEntitlement(), Math.min(delayMs, MAX_TIMEOUT_MS));
     return () => clearTimeout(timer);
-  }, [clock, expiryMs, isForeground]);
+  }, [clock, publishedState, isForeground]);
 }
