@@ -1,5 +1,7 @@
+import { FakeLinkSource } from '../fakes/FakeLinkSource';
+import { FakeNotifier } from '../fakes/FakeNotifier';
 import type { TestDatabase } from '../testDatabase';
 
-export function createFakeReminderServices(_database: TestDatabase) {
-  return {};
+export function createFakeReminderServices(database: TestDatabase) {
+  return { notifier: new FakeNotifier(database.clock), appLinks: new FakeLinkSource() };
 }
