@@ -25,3 +25,12 @@ export function suggestClearanceResult({ valueMm, minMm }: Pick<ClearanceCheck, 
   if (marginMicrometres < 0) return 'fail';
   return marginMicrometres < convertToMicrometres(WARNING_MARGIN_MM) ? 'warning' : 'pass';
 }
+
+/** Keeps the marker of a value that is off the scale inside the gauge. */
+const GAUGE_INSET = 0.04;
+
+/** Returns where `valueMm` lies on a gauge from 0 to 1 whose middle third is the warning band. */
+export function getGaugePosition(valueMm: number, minMm: number): number {
+  const position = (1 + (valueMm - minMm) / WARNING_MARGIN_MM) / 3;
+  return Math.min(Math.max(position, GAUGE_INSET), 1 - GAUGE_INSET);
+}
