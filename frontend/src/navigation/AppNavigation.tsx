@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import { BackgroundTasks } from '../components/BackgroundTasks';
 import { MessageBar } from '../components/MessageBar';
 import { useAppTheme } from '../theme/themes';
+import { DeepLinkHandler } from './DeepLinkHandler';
 import { RootStack } from './RootStack';
 
 export function AppNavigation() {
@@ -17,6 +18,7 @@ export function AppNavigation() {
       </Portal.Host>
       <MessageBar />
       <BackgroundTasks />
+      <DeepLinkHandler />
     </NavigationContainer>
   );
 }

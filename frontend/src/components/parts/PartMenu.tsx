@@ -14,6 +14,7 @@ export function PartMenu({ part: { id: partId, projectId, name } }: { part: Part
   }
 
   const items: MenuItem[] = [
+    { label: 'Remind me', icon: 'alarm-outline', onPress: () => navigation.navigate('ReminderForm', { partId }) },
     {
       label: 'Duplicate',
       icon: 'copy-outline',
