@@ -14,6 +14,7 @@ export function openPrintDialog(html: string): void {
 /** A web page cannot render a PDF, so the stored file holds the document's HTML. */
 export function createBrowserPrinter(fileStore: FileStore): Printer {
   return {
+    paginatesTables: true,
     renderPdf: async ({ html }) => URL.createObjectURL(new Blob([html])),
     printPdf: async (uri) => openPrintDialog(await fileStore.readText(uri)),
   };

@@ -5,8 +5,8 @@ import { DEFAULT_LABEL_SHEET_IDS, type LabelSheetId } from '../importExport/labe
 import { writePdfFile } from '../importExport/print/pdfFile';
 import { useDatabaseAction } from './useDatabaseAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useErrorReporter } from './useErrorReporter';
 import { useLongOperation } from './useLongOperation';
+import { usePdfActions } from './usePdfActions';
 import { useServices } from './useServices';
 
 const lastLabelSheetId = defineLocalValue<LabelSheetId>('lastLabelSheetId');
@@ -26,7 +26,7 @@ export function useLabelSheetPreference() {
 
 export function useLabelPrinting() {
   const services = useServices();
-  const reportError = useErrorReporter();
+  const { printPdf } = usePdfActions();
   const { runOperation, progress, cancelOperation } = useLongOperation();
 
   async function printLabels(job: LabelJob) {
@@ -34,12 +34,7 @@ export function useLabelPrinting() {
       async (context) => writePdfFile(services, await createLabelContent(job, context), context),
       'The labels couldn’t be made. Try again.',
     );
-    if (!result.ok) return;
-    try {
-      await services.printer.printPdf(services.fileStore.getUri(result.value));
-    } catch (error) {
-      reportError(error, 'The labels didn’t print. Check the printer and try again.');
-    }
+    if (result.ok) await printPdf(result.value);
   }
 
   return { printLabels, progress, cancelOperation };

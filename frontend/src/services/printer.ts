@@ -8,6 +8,8 @@ export interface PrintDocument {
 }
 
 export interface Printer {
+  /** Whether the renderer repeats a table's header on each page and keeps its rows whole. */
+  paginatesTables: boolean;
   /** Writes a PDF, and returns a URI for `FileStore.importFile`. It never settles if the system's renderer dies. */
   renderPdf: (printDocument: PrintDocument) => Promise<string>;
   /** Opens the system print sheet. It resolves on cancellation too. */

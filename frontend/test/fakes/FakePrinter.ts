@@ -5,6 +5,7 @@ import type { PrintDocument, Printer } from '../../src/services/printer';
 
 /** Stores a document's HTML in place of its PDF. */
 export class FakePrinter implements Printer {
+  paginatesTables = true;
   renderedDocuments: PrintDocument[] = [];
   printedHtml: string[] = [];
 

@@ -43,7 +43,7 @@ function waitForRenderer(rendering: Promise<string>, signal: AbortSignal): Promi
   const interruption = new Promise<never>((_resolve, reject) => {
     const timeoutError = new UserFacingError(
       `renderPdf did not settle within ${RENDER_TIMEOUT_MS} ms`,
-      'The PDF was too large for this phone. Put less in it and try again.',
+      'The PDF took too long to make. Try again, or put less in it.',
     );
     timer = setTimeout(() => reject(timeoutError), RENDER_TIMEOUT_MS);
     signal.addEventListener('abort', () => reject(new Error('renderPdf was aborted by its signal')));

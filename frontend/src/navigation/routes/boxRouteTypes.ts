@@ -4,4 +4,5 @@ export type BoxRouteParams = {
   BoxLabels: { projectId: string; boxId?: string };
   BoxScan: { projectId: string };
   Export: { projectId: string };
+  ReportPreview: { path: string; missingPhotoCount: number };
 };

@@ -1,4 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { PAPER_FORMATS } from '../../domain/paper';
 import type { Printer } from '../printer';
@@ -9,6 +10,9 @@ function isCancellation(error: unknown): boolean {
 }
 
 export const devicePrinter: Printer = {
+  // Android prints with Chromium. iOS prints with WebKit, which does not repeat <thead>.
+  paginatesTables: Platform.OS === 'android',
+
   async renderPdf({ html, paperSize, marginPt }) {
     const { widthPt, heightPt } = PAPER_FORMATS[paperSize];
     const { uri } = await printToFileAsync({
