@@ -6,11 +6,14 @@ import { isLiveInProject } from './conditions';
 import type { Reader } from './database';
 import { selectPartSummaries, type PartSummary } from './partSummaries';
 import { aggregateParts } from './partTotals';
+import { selectOwnerPhotoId } from './photoCovers';
 import { findLiveRecord, getRecordColumns } from './readRecords';
 import { donors, parts } from './schema/recordTables';
 
 export interface DonorWithPartCount extends Donor {
   partCount: number;
+  /** The donor's earliest photo. */
+  photoId: string | null;
 }
 
 export interface DonorDetail {
@@ -24,6 +27,7 @@ export function listDonors({ orm }: Reader, projectId: string): Promise<DonorWit
     .select({
       ...getRecordColumns(donors),
       partCount: orm.$count(parts, and(eq(parts.donorId, donors.id), isNull(parts.deletedAt))),
+      photoId: selectOwnerPhotoId('donor', donors.id),
     })
     .from(donors)
     .where(isLiveInProject(donors, projectId))

@@ -1,10 +1,10 @@
 import { and, desc, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
-import { getProjectFolderId, type PhotoScope } from '../domain/photos';
-import type { Photo } from '../domain/records';
+import { getFolderId, getProjectFolderId, type PhotoScope, type PhotoTarget } from '../domain/photos';
+import { getProjectId, type Photo } from '../domain/records';
 import { isLive, isLiveInProject } from './conditions';
 import type { Reader } from './database';
-import { selectRecords } from './readRecords';
+import { findLiveRecord, selectRecords } from './readRecords';
 import { photoFolders, photos } from './schema/recordTables';
 
 export interface PhotoPage {
@@ -42,6 +42,12 @@ export async function getPhotoPage(reader: Reader, scope: PhotoScope, limit: num
   const orderBy = isNewestFirst(scope) ? sortColumns.map(desc) : sortColumns;
   const rows = await selectRecords(reader, 'photo', { where: isInScope(scope), orderBy, limit });
   return { photos: rows, totalCount: rows.length < limit ? rows.length : await countPhotos(reader, scope) };
+}
+
+export async function getOwnerPhotoPage(reader: Reader, owner: PhotoTarget, limit: number): Promise<PhotoPage> {
+  const record = await findLiveRecord(reader, owner.type, owner.id);
+  if (!record) return { photos: [], totalCount: 0 };
+  return getPhotoPage(reader, { projectId: getProjectId(record), folderId: getFolderId(owner) }, limit);
 }
 
 export async function listPhotoIds({ orm }: Reader, scope: PhotoScope): Promise<string[]> {

@@ -4,6 +4,8 @@ import type { Project } from '../domain/records';
 import { isLiveInAnyProject } from './conditions';
 import type { Reader } from './database';
 import { aggregateParts } from './partTotals';
+import { findCoverPhotoId } from './photoCovers';
+import { countPhotos } from './photoLists';
 import { listProjects } from './projects';
 import { parts } from './schema/recordTables';
 
@@ -11,6 +13,8 @@ import { parts } from './schema/recordTables';
 export interface ProjectSummary {
   project: Project;
   totals: PartTotals;
+  coverPhotoId: string | null;
+  photoCount: number;
 }
 
 export async function listProjectSummaries(reader: Reader): Promise<ProjectSummary[]> {
@@ -19,5 +23,14 @@ export async function listProjectSummaries(reader: Reader): Promise<ProjectSumma
     await aggregateParts(reader, isLiveInAnyProject(parts)),
     (aggregate) => aggregate.projectId,
   );
-  return projects.map((project) => ({ project, totals: sumPartAggregates(aggregates.get(project.id) ?? []) }));
+  const summaries: ProjectSummary[] = [];
+  for (const project of projects) {
+    summaries.push({
+      project,
+      totals: sumPartAggregates(aggregates.get(project.id) ?? []),
+      coverPhotoId: await findCoverPhotoId(reader, project.id),
+      photoCount: await countPhotos(reader, { projectId: project.id, folderId: null }),
+    });
+  }
+  return summaries;
 }

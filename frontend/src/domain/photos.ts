@@ -1,9 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
+import { toCalendarDate, type CalendarDate } from './calendarDate';
 import type { Photo, PhotoFolder } from './records';
 
 export const PROJECT_FOLDER_NAME = 'Project';
+export const MISSING_PHOTO_MESSAGE = 'This photo isn’t on this phone yet.';
 
 /** The kind of automatic folder that each type of owner has. */
 export const AUTOMATIC_FOLDER_KINDS = {
@@ -39,6 +41,10 @@ export function getFolderId({ type, id }: PhotoTarget): string {
 
 export function getProjectFolderId(projectId: string): string {
   return getFolderId({ type: 'project', id: projectId });
+}
+
+export function getPhotoDate({ takenAt }: Photo): CalendarDate {
+  return toCalendarDate(new Date(takenAt));
 }
 
 export interface CaptureTags {

@@ -63,7 +63,7 @@ export function usePhotoImport(destination: PhotoDestination, onStage?: (photos:
 
   return {
     addPhotos,
-    chooseSource: () => setSheet({ kind: 'source' }),
+    addAction: { label: 'Add photos', icon: 'camera', onPress: () => setSheet({ kind: 'source' }) } as const,
     sheet,
     closeSheet: () => setSheet(null),
     progress,

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPhotoPath, getThumbnailPath } from '../../domain/filePaths';
+import { MISSING_PHOTO_MESSAGE } from '../../domain/photos';
 import { useServices } from '../../hooks/useServices';
 import type { FileImageProps } from '../../services/fileImage';
 import { ensureThumbnail } from '../../services/photoFiles';
@@ -79,7 +80,7 @@ export function PhotoImage({ photoId, contentFit, isFullResolution }: PhotoImage
         path={getPhotoPath(photoId)}
         contentFit={contentFit}
         isFullResolution={isFullResolution}
-        placeholder={<MissingPhoto message="This photo isn’t on this phone yet." />}
+        placeholder={<MissingPhoto message={MISSING_PHOTO_MESSAGE} />}
       />
     </View>
   );

@@ -9,6 +9,8 @@ import { createStyles } from '../../theme/createStyles';
 import { Badge, Tag } from '../Badge';
 import { Card } from '../Card';
 import { MoneyText } from '../MoneyText';
+import { PhotoBadge } from '../photos/PhotoBadge';
+import { PhotoImage } from '../photos/PhotoImage';
 import { HorizontalStack, VerticalStack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -22,7 +24,8 @@ interface ProjectCardProps {
 
 const ILLUSTRATION_WIDTH = 170;
 
-export function ProjectCard({ summary: { project, totals }, isActive, onPress }: ProjectCardProps) {
+export function ProjectCard({ summary, isActive, onPress }: ProjectCardProps) {
+  const { project, totals, coverPhotoId, photoCount } = summary;
   const styles = useStyles();
   const { formatCount, formatNumber } = useFormatters();
   const coverColors = COVER_COLORS[project.type];
@@ -31,7 +34,12 @@ export function ProjectCard({ summary: { project, totals }, isActive, onPress }:
     <Touchable onPress={onPress} style={styles.target}>
       <Card>
         <View style={[styles.cover, { backgroundColor: coverColors.background }]}>
-          <VehicleIllustration type={project.type} width={ILLUSTRATION_WIDTH} color={coverColors.foreground} />
+          {coverPhotoId ? (
+            <PhotoImage photoId={coverPhotoId} contentFit="cover" />
+          ) : (
+            <VehicleIllustration type={project.type} width={ILLUSTRATION_WIDTH} color={coverColors.foreground} />
+          )}
+          {photoCount > 0 && <PhotoBadge label={formatNumber(photoCount)} />}
           {isActive && (
             <View style={styles.activeBadge}>
               <Badge label="Active" tone="success" />

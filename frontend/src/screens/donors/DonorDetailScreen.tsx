@@ -5,6 +5,8 @@ import { MenuButton } from '../../components/MenuButton';
 import { MoneyText } from '../../components/MoneyText';
 import { NotesSection } from '../../components/NotesSection';
 import { PartRow } from '../../components/parts/PartRow';
+import { AddPhotosButton } from '../../components/photos/AddPhotosButton';
+import { PhotoHero } from '../../components/photos/PhotoHero';
 import { DeletedState, QueryView } from '../../components/QueryView';
 import { DetailRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -14,8 +16,10 @@ import { StatTile, StatTileGroup } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import type { DonorDetail } from '../../db/donors';
 import { formatVehicleName } from '../../domain/vehicle';
+import { combineQueries } from '../../hooks/useDatabaseQuery';
 import { useDonorDetail } from '../../hooks/useDonors';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useOwnerPhotos } from '../../hooks/usePhotos';
 import { useDeleteRecords } from '../../hooks/useTrash';
 import type { ScreenProps } from '../../navigation/routeTypes';
 
@@ -50,6 +54,8 @@ function DonorOverview({ detail: { donor, totals } }: { detail: DonorDetail }) {
 export function DonorDetailScreen({ route, navigation }: ScreenProps<'DonorDetail'>) {
   const { donorId } = route.params;
   const detailQuery = useDonorDetail(donorId);
+  const photoTarget = { type: 'donor', id: donorId } as const;
+  const photosQuery = useOwnerPhotos(photoTarget);
   const deleteRecords = useDeleteRecords();
   const donor = detailQuery.data?.donor;
 
@@ -69,8 +75,8 @@ export function DonorDetailScreen({ route, navigation }: ScreenProps<'DonorDetai
 
   return (
     <Screen title="Donor" headerActions={menu}>
-      <QueryView query={detailQuery}>
-        {(detail) => {
+      <QueryView query={combineQueries(detailQuery, photosQuery)}>
+        {([detail, photoPage]) => {
           if (!detail) return <DeletedState recordLabel="donor" />;
           const { projectId } = detail.donor;
           return (
@@ -79,7 +85,12 @@ export function DonorDetailScreen({ route, navigation }: ScreenProps<'DonorDetai
                 data={detail.parts}
                 keyExtractor={(part) => part.id}
                 onEndReached={detailQuery.loadMore}
-                ListHeaderComponent={<DonorOverview detail={detail} />}
+                ListHeaderComponent={
+                  <>
+                    <PhotoHero page={photoPage} onEndReached={photosQuery.loadMore} />
+                    <DonorOverview detail={detail} />
+                  </>
+                }
                 ListEmptyComponent={<Text color="onSurfaceVariant">None yet. Add each part as you take it off.</Text>}
                 renderItem={({ item, index }) => (
                   <CardSegment {...getRowPosition(index, detail.totals.partCount)}>
@@ -91,6 +102,7 @@ export function DonorDetailScreen({ route, navigation }: ScreenProps<'DonorDetai
                 )}
               />
               <BottomBar
+                leading={<AddPhotosButton projectId={projectId} target={photoTarget} />}
                 secondaryAction={{
                   label: 'Edit',
                   onPress: () => navigation.navigate('DonorForm', { projectId, donorId }),

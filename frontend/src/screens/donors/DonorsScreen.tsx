@@ -1,8 +1,8 @@
 import { CardSegment, getRowPosition } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
-import { IconSquare } from '../../components/IconSquare';
 import { List } from '../../components/List';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -41,7 +41,7 @@ export function DonorsScreen({ route, navigation }: ScreenProps<'Donors'>) {
                 renderItem={({ item, index }) => (
                   <CardSegment {...getRowPosition(index, donors.length)}>
                     <Row
-                      leading={<IconSquare icon="car-outline" size="thumbnail" />}
+                      leading={<PhotoThumbnail photoId={item.photoId} icon="car-outline" />}
                       title={formatVehicleName(item)}
                       subtitle={joinDetails(formatCount(item.partCount, 'part'), formatVehicleNumber(item))}
                       onPress={() => navigation.navigate('DonorDetail', { donorId: item.id })}
