@@ -1,4 +1,4 @@
-import { AUTOMATIC_FOLDER_KINDS, getFolderId, type PhotoTarget, type StagedPhoto } from '../domain/photos';
+import { createAutomaticFolder, type PhotoTarget, type StagedPhoto } from '../domain/photos';
 import { getProjectId, type Photo, type PhotoFolder } from '../domain/records';
 import type { Transaction } from './database';
 import { findLiveRecord, findLiveRecords, requireLiveRecord } from './readRecords';
@@ -8,16 +8,9 @@ import { saveRecord, saveRecords } from './saveRecords';
 async function ensureFolder(transaction: Transaction, { type, id }: PhotoTarget): Promise<PhotoFolder> {
   if (type === 'photoFolder') return requireLiveRecord(transaction, type, id);
   const owner = await requireLiveRecord(transaction, type, id);
-  const folderId = getFolderId({ type, id });
+  const folder = createAutomaticFolder(getProjectId(owner), { type, id });
   return (
-    (await findLiveRecord(transaction, 'photoFolder', folderId)) ??
-    saveRecord(transaction, 'photoFolder', {
-      id: folderId,
-      projectId: getProjectId(owner),
-      kind: AUTOMATIC_FOLDER_KINDS[type],
-      refId: id,
-      name: '',
-    })
+    (await findLiveRecord(transaction, 'photoFolder', folder.id)) ?? saveRecord(transaction, 'photoFolder', folder)
   );
 }
 

@@ -14,3 +14,8 @@ export function fitSize({ width, height }: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / width, bounds.height / height);
   return { width: width * scale, height: height * scale };
 }
+
+/** Returns the greatest height among `sizes` when each is scaled to `width`. */
+export function getTallestHeight(sizes: Size[], width: number): number {
+  return Math.max(...sizes.map((size) => (width * size.height) / size.width));
+}

@@ -8,7 +8,7 @@ export const PROJECT_FOLDER_NAME = 'Project';
 export const MISSING_PHOTO_MESSAGE = 'This photo isn’t on this phone yet.';
 
 /** The kind of automatic folder that each type of owner has. */
-export const AUTOMATIC_FOLDER_KINDS = {
+const AUTOMATIC_FOLDER_KINDS = {
   project: 'auto_project',
   part: 'auto_part',
   donor: 'auto_donor',
@@ -16,6 +16,11 @@ export const AUTOMATIC_FOLDER_KINDS = {
 } as const satisfies Record<string, PhotoFolder['kind']>;
 
 export type PhotoOwnerType = keyof typeof AUTOMATIC_FOLDER_KINDS;
+
+export interface PhotoOwner {
+  type: PhotoOwnerType;
+  id: string;
+}
 
 /** Where photos are filed: the owner of an automatic folder, or a custom folder. */
 export interface PhotoTarget {
@@ -37,6 +42,11 @@ export const stagedPhotosSchema = z.array(z.custom<StagedPhoto>());
 /** An automatic folder's id derives from its owner, so two devices that create it offline create one folder. */
 export function getFolderId({ type, id }: PhotoTarget): string {
   return type === 'photoFolder' ? id : `${AUTOMATIC_FOLDER_KINDS[type]}_${id}`;
+}
+
+/** Returns the fields of the folder of `owner`. It stores no name, because it shows its owner's. */
+export function createAutomaticFolder(projectId: string, owner: PhotoOwner) {
+  return { id: getFolderId(owner), projectId, kind: AUTOMATIC_FOLDER_KINDS[owner.type], refId: owner.id, name: '' };
 }
 
 export function getProjectFolderId(projectId: string): string {

@@ -1,4 +1,4 @@
-import { View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { getPhotoDate } from '../../domain/photos';
 import type { Photo } from '../../domain/records';
@@ -11,30 +11,24 @@ export interface ComparedPhotos {
   secondPhoto: Photo;
 }
 
-function CompareCaption({ photo, textAlign }: { photo: Photo } & Pick<TextStyle, 'textAlign'>) {
+/** The date and caption of one or two photos, each under its side of the picture. */
+export function CompareCaptions({ photos }: { photos: Photo[] }) {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   return (
-    <View testID="compare-caption" style={styles.caption}>
-      <Text variant="row" style={{ textAlign }}>
-        {formatDate(getPhotoDate(photo))}
-      </Text>
-      {photo.caption !== null && (
-        <Text variant="detail" color="onSurfaceVariant" numberOfLines={2} style={{ textAlign }}>
-          {photo.caption}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-/** The date and caption of each photo, under its side of the picture. */
-export function CompareCaptions({ firstPhoto, secondPhoto }: ComparedPhotos) {
-  const styles = useStyles();
-  return (
     <View style={styles.captions}>
-      <CompareCaption photo={firstPhoto} textAlign="left" />
-      <CompareCaption photo={secondPhoto} textAlign="right" />
+      {photos.map((photo, index) => (
+        <View key={photo.id} testID="compare-caption" style={styles.caption}>
+          <Text variant="row" style={index > 0 && styles.rightText}>
+            {formatDate(getPhotoDate(photo))}
+          </Text>
+          {photo.caption !== null && (
+            <Text variant="detail" color="onSurfaceVariant" numberOfLines={2} style={index > 0 && styles.rightText}>
+              {photo.caption}
+            </Text>
+          )}
+        </View>
+      ))}
     </View>
   );
 }
@@ -47,4 +41,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.small,
   },
   caption: { flex: 1 },
+  rightText: { textAlign: 'right' },
 }));

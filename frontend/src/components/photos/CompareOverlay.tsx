@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { fitSize } from '../../domain/imageGeometry';
+import { fitSize, getTallestHeight } from '../../domain/imageGeometry';
 import { useViewSize } from '../../hooks/useViewSize';
 import { createStyles } from '../../theme/createStyles';
 import { useAppTheme } from '../../theme/themes';
@@ -75,7 +75,8 @@ export function CompareOverlay({ firstPhoto, secondPhoto }: ComparedPhotos) {
   const styles = useStyles();
   const { size: area, onLayout } = useViewSize();
   const percent = useSharedValue(INITIAL_PERCENT);
-  const fittedSizes = [firstPhoto, secondPhoto].map((photo) => fitSize(photo, area));
+  const photos = [firstPhoto, secondPhoto];
+  const fittedSizes = photos.map((photo) => fitSize(photo, area));
   const width = Math.max(...fittedSizes.map((size) => size.width));
   const height = Math.max(...fittedSizes.map((size) => size.height));
 
@@ -86,31 +87,34 @@ export function CompareOverlay({ firstPhoto, secondPhoto }: ComparedPhotos) {
 
   return (
     <>
-      <View onLayout={onLayout} style={styles.area}>
-        <GestureDetector gesture={createDragGesture(percent, width, 0)}>
-          <View testID="compare-frame" collapsable={false} style={[styles.frame, { width, height }]}>
-            <PhotoImage photoId={secondPhoto.id} contentFit="contain" />
-            <Animated.View testID="compare-clip" style={[styles.clip, clipStyle]}>
-              <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
-                <PhotoImage photoId={firstPhoto.id} contentFit="contain" />
+      <View style={styles.content}>
+        <View onLayout={onLayout} style={[styles.area, { height: getTallestHeight(photos, area.width) }]}>
+          <GestureDetector gesture={createDragGesture(percent, width, 0)}>
+            <View testID="compare-frame" collapsable={false} style={[styles.frame, { width, height }]}>
+              <PhotoImage photoId={secondPhoto.id} contentFit="contain" />
+              <Animated.View testID="compare-clip" style={[styles.clip, clipStyle]}>
+                <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
+                  <PhotoImage photoId={firstPhoto.id} contentFit="contain" />
+                </Animated.View>
               </Animated.View>
-            </Animated.View>
-            <Animated.View style={[styles.divider, dividerStyle]}>
-              <View style={styles.handle}>
-                <Icon name="code-outline" color="media" />
-              </View>
-            </Animated.View>
-          </View>
-        </GestureDetector>
+              <Animated.View style={[styles.divider, dividerStyle]}>
+                <View style={styles.handle}>
+                  <Icon name="code-outline" color="media" />
+                </View>
+              </Animated.View>
+            </View>
+          </GestureDetector>
+        </View>
+        <CompareCaptions photos={photos} />
       </View>
-      <CompareCaptions firstPhoto={firstPhoto} secondPhoto={secondPhoto} />
       <PercentSlider percent={percent} />
     </>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  content: { flex: 1, justifyContent: 'center' },
+  area: { flexShrink: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   frame: { overflow: 'hidden' },
   clip: { ...StyleSheet.absoluteFill, backgroundColor: colors.media, overflow: 'hidden' },
   divider: {

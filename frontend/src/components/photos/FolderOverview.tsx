@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { getProjectFolderId, PROJECT_FOLDER_NAME } from '../../domain/photos';
+import { matchesSearchQuery } from '../../domain/searchText';
 import { combineQueries } from '../../hooks/useDatabaseQuery';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFolderPage, usePhotoPreview } from '../../hooks/usePhotos';
@@ -28,6 +29,7 @@ export function FolderOverview({ projectId, header }: { projectId: string; heade
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
   const isSearching = searchQuery.trim() !== '';
   const projectFolderId = getProjectFolderId(projectId);
+  const isProjectFolderShown = matchesSearchQuery(PROJECT_FOLDER_NAME, searchQuery);
   const previewQuery = usePhotoPreview({ projectId, folderId: projectFolderId });
   const foldersQuery = useFolderPage({ projectId, searchQuery, limitPerGroup: isSearching ? undefined : columnCount });
   const openFolder = (folderId: string) => navigation.navigate('PhotoFolder', { projectId, folderId });
@@ -35,7 +37,7 @@ export function FolderOverview({ projectId, header }: { projectId: string; heade
   const emptyState = isSearching ? (
     <EmptyState
       icon="search-outline"
-      title="No folders match"
+      title={isProjectFolderShown ? 'No other folders match' : 'No folders match'}
       action={{ label: 'Show all folders', onPress: () => setSearchQuery('') }}
     />
   ) : (
@@ -74,7 +76,7 @@ export function FolderOverview({ projectId, header }: { projectId: string; heade
                     onPress={() => setIsCreatingFolder(true)}
                   />
                 </HorizontalStack>
-                {!isSearching && (
+                {isProjectFolderShown && (
                   <Card style={styles.projectCard}>
                     <Row
                       leading={<PhotoThumbnail photoId={preview.photos[0]?.id ?? null} style={styles.projectCover} />}

@@ -67,12 +67,12 @@ export function PhotoDetails({ photo }: { photo: Photo }) {
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
   const { contentPadding } = useLayout();
-  const [isEditing, setIsEditing] = useState(false);
+  const [editedPhoto, setEditedPhoto] = useState<Photo | null>(null);
   return (
     <View style={{ paddingHorizontal: contentPadding }}>
       <Touchable
         accessibilityHint="Edits the caption and date"
-        onPress={() => setIsEditing(true)}
+        onPress={() => setEditedPhoto(photo)}
         style={[styles.line, styles.captionLine]}
       >
         <View style={styles.text}>
@@ -88,7 +88,7 @@ export function PhotoDetails({ photo }: { photo: Photo }) {
       <View style={styles.ownerSlot}>
         <OwnerLink photo={photo} />
       </View>
-      {isEditing && <PhotoDetailsSheet photo={photo} onClose={() => setIsEditing(false)} />}
+      {editedPhoto && <PhotoDetailsSheet photo={editedPhoto} onClose={() => setEditedPhoto(null)} />}
     </View>
   );
 }
