@@ -61,7 +61,7 @@ export function RestorePreview({ fileName, backup, onChangeFile }: RestorePrevie
   async function submitRestore() {
     if (!(await runRestore(bringsBackDeleted)).ok) return;
     haptics.signalSuccess();
-    showMessage('Backup restored');
+    showMessage(newerText || bringsBackDeleted ? 'Backup restored' : 'This backup had nothing new');
     navigation.navigate('Main', { screen: 'Builds' }, { pop: true });
   }
 

@@ -8,7 +8,7 @@ export interface BackupSummary {
   projects: { id: string; name: string; isInTrash: boolean }[];
   /** The records of each project, without those in the Trash. */
   countsByProjectId: Map<string, RecordCounts>;
-  /** The records that this device lacks or has an older version of. */
+  /** The records that this device lacks or has an older version of, and the photos whose files it has lost. */
   newerCounts: RecordCounts;
   /** The records that were deleted on this device after the backup. */
   deletedCounts: RecordCounts;
@@ -22,9 +22,10 @@ function incrementCount(counts: RecordCounts, type: RecordType): void {
   counts[type] = (counts[type] ?? 0) + 1;
 }
 
-export function addToSummary(summary: BackupSummary, records: ComparedRecord[]): void {
+export function addToSummary(summary: BackupSummary, records: ComparedRecord[], absentPhotoIds: Set<string>): void {
   for (const { type, record, state } of records) {
-    if (state === 'newer') incrementCount(summary.newerCounts, type);
+    const isFileLost = type === 'photo' && state === 'known' && absentPhotoIds.has(record.id);
+    if (state === 'newer' || isFileLost) incrementCount(summary.newerCounts, type);
     if (state === 'trashed' || state === 'purged') incrementCount(summary.deletedCounts, type);
 
     const isInTrash = record.deletedAt !== null;

@@ -52,6 +52,16 @@ test('the summary does not count a part that is in the backup’s Trash', async 
   expect(summary.countsByProjectId.get('project-1').part).toBe(1);
 });
 
+test('the summary counts a photo whose file the device has lost', async () => {
+  const database = await createTestDatabase();
+  await restoreBackupBytes(database, VERSION_1_BACKUP);
+  await getFakeFileStore(database).deleteFile('photos/photo-1.jpg');
+
+  const { summary } = await openBackupBytes(database, VERSION_1_BACKUP);
+
+  expect(summary.newerCounts).toEqual({ photo: 1 });
+});
+
 test('the summary counts the records that were deleted since the backup', async () => {
   const database = await createTestDatabase();
   await restoreBackupBytes(database, VERSION_1_BACKUP);

@@ -3,7 +3,7 @@ import type { SyncRecord } from '@fendertag/protocol';
 import { compareWithStored } from '../../db/backupRecords';
 import type { Database } from '../../db/database';
 import { getUserMessage, UserFacingError } from '../../domain/errors';
-import { getTemporaryPath, TEMPORARY_DIRECTORY } from '../../domain/filePaths';
+import { getPhotoPath, getTemporaryPath, TEMPORARY_DIRECTORY } from '../../domain/filePaths';
 import { throwIfAborted, type ProgressContext } from '../../domain/progress';
 import { parseSyncRecords } from '../../domain/syncRecords';
 import type { PickedDocument } from '../../services/documentPicker';
@@ -71,6 +71,12 @@ async function extractBackup(
   }
 }
 
+/** Returns the backup's photos whose files this device lacks. */
+async function findAbsentPhotoIds(fileStore: FileStore, { photoIds }: BackupManifest): Promise<Set<string>> {
+  const sizes = await Promise.all(photoIds.map((id) => fileStore.getSize(getPhotoPath(id))));
+  return new Set(photoIds.filter((_id, index) => !sizes[index]));
+}
+
 async function validateRecords(
   database: Database,
   fileStore: FileStore,
@@ -78,11 +84,12 @@ async function validateRecords(
   { signal, reportProgress }: ProgressContext,
 ): Promise<BackupSummary> {
   const summary = createEmptySummary();
+  const absentPhotoIds = await findAbsentPhotoIds(fileStore, backup.manifest);
   await visitRecordFiles(fileStore, backup, async (records, fraction) => {
     reportProgress({ label: 'Checking every record', fraction });
     const { changes, invalidRecords } = parseSyncRecords(records);
     if (invalidRecords.length > 0) throw new Error(`Invalid record: ${JSON.stringify(invalidRecords[0])}`);
-    addToSummary(summary, await database.read((reader) => compareWithStored(reader, changes)));
+    addToSummary(summary, await database.read((reader) => compareWithStored(reader, changes)), absentPhotoIds);
     throwIfAborted(signal);
   });
   return summary;
