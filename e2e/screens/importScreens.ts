@@ -20,11 +20,15 @@ function openImport(page: Page) {
   return pressButtons(page, SAMPLE_PROJECT, 'Project menu', 'Import parts');
 }
 
+async function chooseCsv(page: Page, csv: string) {
+  await chooseFile(page, { name: 'Winter order.csv', buffer: Buffer.from(csv) });
+  await getButton(page, 'Change file').waitFor();
+}
+
 function createPreviewState(name: string, csv: string, interact?: (page: Page) => Promise<unknown>): ScreenState {
   async function openScreen(page: Page) {
     await openImport(page);
-    await chooseFile(page, { name: 'Winter order.csv', buffer: Buffer.from(csv) });
-    await getButton(page, 'Change file').waitFor();
+    await chooseCsv(page, csv);
     await interact?.(page);
   }
   return { name, route: 'ImportParts', open: openScreen };
@@ -64,6 +68,11 @@ export const IMPORT_SCREENS: ScreenState[] = [
     await pressButtons(page, /Tie rod end/);
   }),
   createPreviewState('import-questions', AMBIGUOUS_CSV),
+  createPreviewState('import-duplicates', PARTS_CSV, async (page) => {
+    await pressButtons(page, 'Import 4 parts', 'Project menu', 'Import parts');
+    await chooseCsv(page, PARTS_CSV);
+  }),
+  { ...createPreviewState('import-free-limit', PARTS_CSV), params: { scenario: 'free-limit' } },
   {
     name: 'restore-start',
     route: 'Restore',

@@ -12,6 +12,7 @@ const US_CONTEXT: ImportContext = {
   weightUnit: 'lb',
   decimalSeparator: '.',
   now: new Date(2027, 0, 7, 12),
+  existingParts: [],
 };
 
 interface PlanOptions extends Partial<ImportContext> {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import type { SpreadsheetPart } from '../domain/spreadsheetPart';
 import { assignColumnField, type ColumnField } from '../importExport/csv/columnFields';
 import type { FileFormat } from '../importExport/csv/fileFormat';
 import { createImportDraft, planImport, type RowCorrection } from '../importExport/csv/planImport';
@@ -10,7 +11,7 @@ import { useFormController } from './useFormController';
 import { useServices } from './useServices';
 
 /** Holds the builder's choices about `table`, and the plan that follows from them. */
-export function useImportDraft(table: Table) {
+export function useImportDraft(table: Table, existingParts: SpreadsheetPart[]) {
   const { clock, locale } = useServices();
   const currency = useSetting('currency');
   const weightUnit = useSetting('weightUnit');
@@ -21,9 +22,15 @@ export function useImportDraft(table: Table) {
   const controller = useFormController(form);
 
   const plan = useMemo(() => {
-    const context = { currency, weightUnit, decimalSeparator: locale.decimalSeparator, now: clock.getNow() };
+    const context = {
+      currency,
+      weightUnit,
+      decimalSeparator: locale.decimalSeparator,
+      now: clock.getNow(),
+      existingParts,
+    };
     return planImport(draft, corrections, context);
-  }, [draft, corrections, currency, weightUnit, locale, clock]);
+  }, [draft, corrections, currency, weightUnit, locale, clock, existingParts]);
 
   return {
     draft,
@@ -33,6 +40,7 @@ export function useImportDraft(table: Table) {
     mapColumn: (columnIndex: number, field: ColumnField) =>
       setDraft({ ...draft, columns: assignColumnField(draft.columns, columnIndex, field) }),
     answerQuestion: (answer: Partial<FileFormat>) => setDraft({ ...draft, answers: { ...draft.answers, ...answer } }),
+    setSkipsDuplicates: (skipsDuplicates: boolean) => setDraft({ ...draft, skipsDuplicates }),
     correctRow: (correction: RowCorrection) =>
       form.setValue('corrections', [...corrections, correction], { shouldDirty: true }),
   };

@@ -1,3 +1,4 @@
+import { listSpreadsheetParts } from '../db/partExport';
 import { findLastImport, importParts, undoLastImport, type PartImportRequest } from '../db/partImport';
 import { throwIfAborted } from '../domain/progress';
 import type { Project } from '../domain/records';
@@ -12,13 +13,15 @@ import { useLongOperation } from './useLongOperation';
 import { useServices } from './useServices';
 import { useUndoMessage } from './useTrash';
 
-export function useSpreadsheetChooser() {
+export function useSpreadsheetChooser(projectId: string) {
+  const database = useDatabase();
   const services = useServices();
   return useFileChooser(async (file, { signal, reportProgress }) => {
     reportProgress({ label: file.name, fraction: null });
     const table = await readSpreadsheet(services, file);
+    const existingParts = await database.read((reader) => listSpreadsheetParts(reader, projectId));
     throwIfAborted(signal);
-    return table;
+    return { table, existingParts };
   });
 }
 

@@ -87,11 +87,7 @@ export function ImportDetailList({ state, children }: { state: ImportDraftState;
         selectedTab === 'issues' ? (
           <EmptyState icon="checkmark-done" title="Every cell was read" />
         ) : (
-          <EmptyState
-            icon="construct-outline"
-            title="No parts"
-            message="Under Columns, choose the one with the names."
-          />
+          <EmptyState icon="construct-outline" title="No parts to import" />
         )
       }
       renderItem={({ item, index }) => (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { SpreadsheetPart } from '../../domain/spreadsheetPart';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useImportDraft } from '../../hooks/useImportDraft';
 import { usePartImport } from '../../hooks/useSpreadsheet';
@@ -16,14 +17,15 @@ interface ImportPreviewProps {
   projectId: string;
   fileName: string;
   table: Table;
+  existingParts: SpreadsheetPart[];
   onChangeFile: () => unknown;
 }
 
-export function ImportPreview({ projectId, fileName, table, onChangeFile }: ImportPreviewProps) {
+export function ImportPreview({ projectId, fileName, table, existingParts, onChangeFile }: ImportPreviewProps) {
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
   const { runImport, progress, cancelOperation } = usePartImport();
-  const state = useImportDraft(table);
+  const state = useImportDraft(table, existingParts);
   const { draft, plan, controller } = state;
   const openQuestionCount = plan.questions.filter(({ key }) => !draft.answers[key]).length;
 

@@ -3,9 +3,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ImportDraftState } from '../../hooks/useImportDraft';
 import { useTierUsage } from '../../hooks/useTierUsage';
 import { getColumnName } from '../../importExport/csv/columnFields';
+import { Card } from '../Card';
 import { MoneyText } from '../MoneyText';
 import { Notice } from '../Notice';
 import { StatTile, StatTileGroup } from '../StatTile';
+import { SwitchRow } from '../SwitchRow';
 import { FormatQuestionCard } from './FormatQuestionCard';
 import { useCellFormatter } from './useCellFormatter';
 
@@ -23,7 +25,8 @@ function FreeLimitNotice({ importedCount }: { importedCount: number }) {
 }
 
 /** The totals of an import, and everything that the builder has to decide or know before it. */
-export function ImportSummary({ state: { draft, plan, answerQuestion } }: { state: ImportDraftState }) {
+export function ImportSummary({ state }: { state: ImportDraftState }) {
+  const { draft, plan, answerQuestion, setSkipsDuplicates } = state;
   const { formatCount, formatNumber } = useFormatters();
   const formatCell = useCellFormatter();
   const isCostKnown = plan.questions.every(({ key }) => key === 'dateOrder' || draft.answers[key]);
@@ -42,6 +45,17 @@ export function ImportSummary({ state: { draft, plan, answerQuestion } }: { stat
       {plan.questions.map((question) => (
         <FormatQuestionCard key={question.key} question={question} answers={draft.answers} onAnswer={answerQuestion} />
       ))}
+      {plan.duplicateCount > 0 && (
+        <Card>
+          <SwitchRow
+            icon="copy-outline"
+            title="Skip duplicates"
+            subtitle={`This build already has ${formatNumber(plan.duplicateCount)} of these parts.`}
+            isOn={draft.skipsDuplicates}
+            onChange={setSkipsDuplicates}
+          />
+        </Card>
+      )}
       <FreeLimitNotice importedCount={plan.parts.length} />
       {emptyPriceCount > 0 && (
         <Notice

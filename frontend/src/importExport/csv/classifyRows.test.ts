@@ -9,7 +9,10 @@ test.each([
   [',Total spent so far,5', 'total'],
   ['Engine,Engine subtotal,5', 'total'],
   [',Total Engine,5', 'total'],
+  [',Total $5.00,', 'total'],
+  [',Summe,5', 'total'],
   [',,5', 'noName'],
+  ['=====,=====,', 'noName'],
   ['Category,Name,Price', 'repeatedHeader'],
 ])('the row "%s" is listed as %s and is not a part', (row, expectedReason) => {
   const plan = planCsv(`Category,Name,Price\nEngine,Rod,5\n${row}`);
@@ -20,6 +23,10 @@ test.each([
 
 test.each(['Total Seal piston rings,,90', 'Total,Hilltop Auto,30'])('the row "%s" is a part', (row) => {
   expect(planCsv(`Name,Supplier,Price\n${row}`).parts).toHaveLength(1);
+});
+
+test('a total row with a figure in every column is not a part', () => {
+  expect(planCsv('Name,Status,Box,Price\nRod,Received,4,5\nTotal,1 received,4,5').parts).toHaveLength(1);
 });
 
 test('a title is listed as skipped', () => {

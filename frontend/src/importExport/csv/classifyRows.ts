@@ -1,3 +1,4 @@
+import { parseStatusCell } from './cellParsers';
 import { dropNoValueText, normalizeKeyword, readCellText } from './cellText';
 import { findColumn, PRICE_FIELDS, type Column, type ColumnField } from './columnFields';
 import { isNotesHeader } from './headerRules';
@@ -38,11 +39,15 @@ const FREE_TEXT_FIELDS: ColumnField[] = [
   'donorModel',
   'donorChassisNumber',
 ];
-/** A total row has none of these, whatever it is called. */
-const DETAIL_FIELDS: ColumnField[] = ['status', 'partNumber', 'supplier', 'installDate', 'box', 'donor'];
-/** Matches "Engine subtotal" and "Total spent", but not the part "Total Seal piston rings". */
-const TOTAL_LABEL_PATTERN =
-  /(^| )(sub)?totals?$|^sum$|^(grand |sub ?)?totals? (\d+ (parts|items)|cost|price|spent|paid|weight|parts|amount|build|project|estimated?|so far|to date|for|of|with|incl?|including|excl?)\b/;
+/** A row with words in one of these, or with a status, is a part whatever it is called. A number may be a sum. */
+const DETAIL_FIELDS: ColumnField[] = ['partNumber', 'supplier', 'box', 'donor'];
+/** These match "Engine subtotal" and "Total spent", but not the part "Total Seal piston rings". */
+const TOTAL_LABEL_PATTERNS = [
+  /(^| )(sub)?totals?[\d ]*$/,
+  /^(grand |sub ?)?totals? (\d+ )?(cost|price|amount|spent|paid|estimated?|weight|parts|items|build|project)\b/,
+  /^(grand |sub ?)?totals? (so far|to date|for|of|with|incl?|including|excl?)\b/,
+  /^(sum|summe|summa|suma|gesamt(summe)?|totaal|totale|totalt)$/,
+];
 /** Capitals, but more of them than in an abbreviation such as "ECU". */
 const HEADING_PATTERN = /^[\p{Lu}\p{P} ]{4,}$/u;
 const SPLIT_PRICE_PATTERN = /^\D*\d{1,3},\d{2,3}(\.\d+)? ?\p{Sc}?$/u;
@@ -73,19 +78,29 @@ function createRowReader(columns: Column[], headerWidth: number): (row: TableRow
   };
 }
 
+export function listCells(rows: PartRow[], fields: ColumnField[]): { rowNumber: number; text: string }[] {
+  return fields.flatMap((field) =>
+    rows.flatMap(({ rowNumber, texts }) => (texts[field] ? { rowNumber, text: texts[field] } : [])),
+  );
+}
+
 export function joinCells(cells: string[]): string {
   return cells.filter(Boolean).join(' · ');
 }
 
 function isTotalLabel(text: string, categoryName: string): boolean {
-  if (!/total|sum/i.test(text)) return false;
+  if (!/tota|sum|gesamt/i.test(text)) return false;
   const words = normalizeKeyword(text.replace(/[:(].*/, ''));
-  return TOTAL_LABEL_PATTERN.test(words) || words.replace(/^sub ?/, '') === normalizeKeyword(`total ${categoryName}`);
+  return (
+    TOTAL_LABEL_PATTERNS.some((pattern) => pattern.test(words)) ||
+    words.replace(/^sub ?/, '') === normalizeKeyword(`total ${categoryName}`)
+  );
 }
 
 function isTotalRow({ texts }: PartRow, cells: string[], categoryName: string): boolean {
   const label = (texts.name ? [texts.name] : cells).find((text) => isTotalLabel(text, categoryName));
-  return label !== undefined && DETAIL_FIELDS.every((field) => texts[field] === undefined || texts[field] === label);
+  if (label === undefined || parseStatusCell(texts.status ?? '').ok) return false;
+  return DETAIL_FIELDS.every((field) => texts[field] === label || !/\p{L}/u.test(texts[field] ?? ''));
 }
 
 /** Returns the category that a row with one cell announces: "ENGINE" or "Engine:" above the engine's parts. */
@@ -127,11 +142,14 @@ export function classifyRows(
   table.rows.slice(0, Math.max(0, table.headerIndex)).forEach((row) => skipRow(row, 'aboveHeader'));
   dataRows.forEach(({ tableRow, row }, index) => {
     const enteredName = namesByRowNumber.get(row.rowNumber);
+    const rowText = joinCells(tableRow.cells);
     const name = row.texts.name ?? row.texts.partNumber;
     const heading = findHeading(row, dataRows[index + 1]?.row, hasCategoryColumn);
     if (enteredName) {
       addPart(row, enteredName);
-    } else if (joinCells(tableRow.cells) === headerText) {
+    } else if (!/[\p{L}\p{N}]/u.test(rowText)) {
+      skipRow(tableRow, 'noName');
+    } else if (rowText === headerText) {
       skipRow(tableRow, 'repeatedHeader');
     } else if (isTotalRow(row, tableRow.cells, result.partRows.at(-1)?.texts.category ?? '')) {
       skipRow(tableRow, 'total');

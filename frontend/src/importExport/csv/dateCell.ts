@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 
-import type { CalendarDate } from '../../domain/calendarDate';
+import { toCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import { validateInstallDate } from '../../domain/forms/partForm';
 import { rejectValue, type ParseResult } from '../../domain/parseResult';
 
@@ -10,8 +10,11 @@ const MONTH_NAMES = 'january february march april may june july august september
 const TIME_PATTERN = /(t|,? )\d{1,2}:\d{2}.*$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/;
+/** A date cell without its format is saved as a count of days since 1899-12-30. This covers 1982 to 2064. */
+const SERIAL_DATE_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
 
 function splitDateText(text: string): string[] {
+  if (SERIAL_DATE_PATTERN.test(text)) return toCalendarDate(new Date(1899, 11, 30 + parseInt(text, 10), 12)).split('-');
   return text
     .normalize('NFKC')
     .toLowerCase()

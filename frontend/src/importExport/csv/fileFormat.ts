@@ -1,8 +1,9 @@
 import { getCurrencyExponent } from '../../domain/currencies';
 import { parseQuantity } from '../../domain/quantity';
+import type { SpreadsheetPart } from '../../domain/spreadsheetPart';
 import type { WeightUnit } from '../../domain/weight';
 import { findQuantityWithUnit, parsePriceCell } from './cellParsers';
-import type { ClassifiedRows, PartRow } from './classifyRows';
+import { listCells, type ClassifiedRows, type PartRow } from './classifyRows';
 import { findColumn, PRICE_FIELDS, type Column, type ColumnField } from './columnFields';
 import { interpretDate, type DateOrder } from './dateCell';
 
@@ -21,12 +22,13 @@ export interface FormatQuestion {
   text: string;
 }
 
-/** The device's defaults. */
+/** The device's defaults, and the parts of the project that receives the import. */
 export interface ImportContext {
   currency: string;
   weightUnit: WeightUnit;
   decimalSeparator: string;
   now: Date;
+  existingParts: SpreadsheetPart[];
 }
 
 /** `value` is only a placeholder while there is a `question`. */
@@ -39,12 +41,6 @@ const NUMBER_FIELDS: ColumnField[] = [...PRICE_FIELDS, 'totalWeight', 'unitWeigh
 const DECIMAL_SEPARATOR_PATTERN = /\d([.,])(\d{1,2}|\d{4,})[^\d.,]*$/;
 const AMBIGUOUS_NUMBER_PATTERN = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 const SEPARATORS_BY_DELIMITER: Record<string, string> = { ',': '.', ';': ',' };
-
-function listCells(rows: PartRow[], fields: ColumnField[]): { rowNumber: number; text: string }[] {
-  return fields.flatMap((field) =>
-    rows.flatMap(({ rowNumber, texts }) => (texts[field] ? { rowNumber, text: texts[field] } : [])),
-  );
-}
 
 function findSoleValue<Value>(values: Value[]): Value | undefined {
   return new Set(values).size === 1 ? values[0] : undefined;

@@ -1,10 +1,11 @@
 import { groupByKey } from '../../domain/collections';
-import { getPartPrice, type Money } from '../../domain/money';
+import { getPartPrice, splitCurrencyAffix, type Money } from '../../domain/money';
 import type { SpreadsheetPart } from '../../domain/spreadsheetPart';
 import type { PriceCell } from './cellParsers';
-import { classifyRows, type SkippedRow } from './classifyRows';
+import { classifyRows, listCells, type PartRow, type SkippedRow } from './classifyRows';
 import { findColumn, PRICE_FIELDS, type Column, type ColumnField } from './columnFields';
 import { resolveFileFormat, type FileFormat, type FormatQuestion, type ImportContext } from './fileFormat';
+import { findNewParts } from './findNewParts';
 import { guessColumns } from './guessColumns';
 import { findHeaderCurrency, findHeaderWeightUnit } from './headerRules';
 import { readPart, type CellIssue, type PriceIssue, type RowFormat } from './readPart';
@@ -15,6 +16,7 @@ export interface ImportDraft {
   table: Table;
   columns: Column[];
   answers: Partial<FileFormat>;
+  skipsDuplicates: boolean;
 }
 
 /** What the builder typed for a row: a name that makes a skipped row a part, or a total for an unreadable price. */
@@ -23,6 +25,8 @@ export type RowCorrection = { rowNumber: number; name: string } | { rowNumber: n
 export interface ImportPlan {
   parts: SpreadsheetPart[];
   costs: Money[];
+  /** The rows that match a part that the project already has. */
+  duplicateCount: number;
   /** `parts` is provisional until the draft has an answer to each of these. */
   questions: FormatQuestion[];
   priceIssues: PriceIssue[];
@@ -31,13 +35,17 @@ export interface ImportPlan {
 }
 
 export function createImportDraft(table: Table): ImportDraft {
-  return { table, columns: guessColumns(table), answers: {} };
+  return { table, columns: guessColumns(table), answers: {}, skipsDuplicates: false };
 }
 
-/** Returns the currency of prices without a sign: the one in the header, or else the device's. */
-function findDefaultCurrency(columns: Column[], deviceCurrency: string): string {
+/** Returns the currency of prices without a sign: the header's, that of most other prices, or else the device's. */
+function findDefaultCurrency(columns: Column[], rows: PartRow[], deviceCurrency: string): string {
   const priceColumns = columns.filter(({ field }) => PRICE_FIELDS.includes(field));
-  return priceColumns.map(({ header }) => findHeaderCurrency(header, deviceCurrency)).find(Boolean) ?? deviceCurrency;
+  const headerCurrency = priceColumns.map(({ header }) => findHeaderCurrency(header, deviceCurrency)).find(Boolean);
+  if (headerCurrency) return headerCurrency;
+  const cells = listCells(rows, PRICE_FIELDS);
+  const cellsByCurrency = groupByKey(cells, ({ text }) => splitCurrencyAffix(text, deviceCurrency).currency);
+  return [...cellsByCurrency].find(([, group]) => group.length > cells.length / 2)?.[0] ?? deviceCurrency;
 }
 
 function sumPrices(parts: SpreadsheetPart[]): Money[] {
@@ -69,16 +77,19 @@ export function planImport(draft: ImportDraft, corrections: RowCorrection[], con
     findHeaderWeightUnit(findColumn(columns, field)?.header ?? '') ?? context.weightUnit;
   const rowFormat: RowFormat = {
     ...format,
-    currency: findDefaultCurrency(columns, context.currency),
+    currency: findDefaultCurrency(columns, rows.partRows, context.currency),
     weightUnits: { totalWeight: getWeightUnit('totalWeight'), unitWeight: getWeightUnit('unitWeight') },
     now: context.now,
   };
 
   const readings = rows.partRows.map((row) => readPart(row, rowFormat, pricesByRowNumber.get(row.rowNumber)));
-  const parts = readings.map((reading) => reading.part);
+  const allParts = readings.map((reading) => reading.part);
+  const newParts = findNewParts(allParts, context.existingParts);
+  const parts = draft.skipsDuplicates ? newParts : allParts;
   return {
     parts,
     costs: sumPrices(parts),
+    duplicateCount: allParts.length - newParts.length,
     questions,
     priceIssues: readings.flatMap((reading) => reading.priceIssue ?? []),
     cellIssues: readings.flatMap((reading) => reading.cellIssues),

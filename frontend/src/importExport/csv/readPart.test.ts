@@ -28,6 +28,7 @@ test.each([
   ['Install date', '2024-03-23T23:30:00Z', { installDate: '2024-03-23' }],
   ['Install date', '3/23/24 4:00 PM', { installDate: '2024-03-23' }],
   ['Install date', '23.03.1998', { installDate: '1998-03-23' }],
+  ['Install date', '45374', { installDate: '2024-03-23' }],
   ['Install date', '3-Mar-98', { installDate: '1998-03-03' }],
   ['Install date', 'Saturday, March 23rd, 2024', { installDate: '2024-03-23' }],
   ['Donor', '1995 Jeep Grand Cherokee', { donor: { year: 1995, make: 'Jeep', model: 'Grand Cherokee' } }],
@@ -75,6 +76,13 @@ test('the total has one amount per currency', () => {
     { cents: 12000, currency: 'USD' },
     { cents: 5000, currency: 'EUR' },
   ]);
+});
+
+test.each([
+  ['Rod,5\nPin,2 €\nNut,3 €', 'EUR'],
+  ['Rod,5\nPin,2\nNut,3 €', 'USD'],
+])('a price without a sign in %j is in %s, as most prices are', (rows, expectedCurrency) => {
+  expect(planCsv(`Name,Price\n${rows}`).parts[0].currency).toBe(expectedCurrency);
 });
 
 test('a unit price whose total exceeds the form’s limit is listed', () => {

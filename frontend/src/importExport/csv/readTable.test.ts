@@ -1,5 +1,5 @@
 import { planCsv, readCsv } from '../../../test/spreadsheets';
-import { assertFileSize, readTable } from './readTable';
+import { readTable } from './readTable';
 
 test.each([
   ['commas', 'Name,Price\n"Rod, zinc",4.50\nClip,1.25\n'],
@@ -57,8 +57,4 @@ test.each([
 
 test('readTable accepts 50,000 rows', () => {
   expect(readCsv(`Name${'\nRod'.repeat(50_000)}`).rows).toHaveLength(50_001);
-});
-
-test('assertFileSize refuses a file over 20 MiB', () => {
-  expect(() => assertFileSize(20_971_521)).toThrow('byteCount 20971521 exceeds 20971520');
 });

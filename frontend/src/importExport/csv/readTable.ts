@@ -3,7 +3,6 @@ import Papa from 'papaparse';
 import { UserFacingError } from '../../domain/errors';
 import { findHeaderField } from './headerRules';
 
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const MAX_ROW_COUNT = 50_000;
 const MAX_COLUMN_COUNT = 100;
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -21,14 +20,6 @@ export interface Table {
   rows: TableRow[];
   /** The index in `rows` of the column names, or -1 when the file has none. */
   headerIndex: number;
-}
-
-export function assertFileSize(byteCount: number): void {
-  if (byteCount <= MAX_FILE_BYTES) return;
-  throw new UserFacingError(
-    `byteCount ${byteCount} exceeds ${MAX_FILE_BYTES}`,
-    'This file is over 20 MB. Split it into smaller files and import them one by one.',
-  );
 }
 
 function assertRowCount(rowCount: number): void {

@@ -89,6 +89,17 @@ test('the last import can be undone later from the import screen', async () => {
   expect((await database.read(getTierUsage)).partCount).toBe(0);
 });
 
+test('Skip duplicates leaves out the parts that the build already has', async () => {
+  await chooseCsv('Name\nNut');
+  await pressButton('Import 1 part');
+  await openImportScreen();
+  await pressButton('Choose file');
+
+  await pressControl('switch', 'Skip duplicates');
+
+  expect(screen.getByRole('button', { name: 'Import 0 parts' })).toBeDisabled();
+});
+
 test('an import over the free limit opens the Pro screen', async () => {
   await chooseCsv(`Name${'\nNut'.repeat(26)}`, { tier: 'free' });
 

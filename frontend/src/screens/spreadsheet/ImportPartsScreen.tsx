@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routeTypes';
 
 export function ImportPartsScreen({ route }: ScreenProps<'ImportParts'>) {
   const { projectId } = route.params;
-  const { chosenFile, chooseFile, progress, cancelOperation } = useSpreadsheetChooser();
+  const { chosenFile, chooseFile, progress, cancelOperation } = useSpreadsheetChooser(projectId);
   return (
     <>
       {chosenFile?.content ? (
@@ -17,7 +17,7 @@ export function ImportPartsScreen({ route }: ScreenProps<'ImportParts'>) {
           key={chosenFile.id}
           projectId={projectId}
           fileName={chosenFile.name}
-          table={chosenFile.content}
+          {...chosenFile.content}
           onChangeFile={chooseFile}
         />
       ) : (
