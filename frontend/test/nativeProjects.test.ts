@@ -98,6 +98,10 @@ describe('iOS', () => {
 
   test('links the local modules', () => {
     expect(resolveLinkedModules('apple')).toMatchObject({
+      'on-device-speech': {
+        pods: [{ podName: 'FendertagOnDeviceSpeech' }],
+        modules: [{ class: 'OnDeviceSpeechModule' }],
+      },
       spotlight: {
         pods: [{ podName: 'FendertagSpotlight' }],
         modules: [{ class: 'SpotlightModule' }],
