@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin cannot map MD3LightTheme or MD3DarkTheme; importing either bundles the whole library.
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import {
   garageSizes,
@@ -24,7 +25,7 @@ export interface AppTheme extends MD3Theme {
   shadows: typeof shadows;
 }
 
-function createTheme(paperTheme: MD3Theme, palette: Palette): AppTheme {
+function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
   const { surface } = palette;
   const elevation = {
     level0: 'transparent',
@@ -35,8 +36,9 @@ function createTheme(paperTheme: MD3Theme, palette: Palette): AppTheme {
     level5: surface,
   };
   return {
-    ...paperTheme,
-    colors: { ...paperTheme.colors, ...palette, onBackground: palette.onSurface, elevation },
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, ...palette, onBackground: palette.onSurface, elevation },
     isGarage: false,
     typography: standardTypography,
     sizes: standardSizes,
@@ -46,10 +48,10 @@ function createTheme(paperTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = createTheme(lightPalette, { dark: false });
+export const darkTheme = createTheme(darkPalette, { dark: true });
 export const garageTheme: AppTheme = {
-  ...createTheme(MD3DarkTheme, garagePalette),
+  ...createTheme(garagePalette, { dark: true }),
   isGarage: true,
   typography: garageTypography,
   sizes: garageSizes,
