@@ -36,6 +36,15 @@ test.each([
   expect(parseLength(text, unit, '.')).toEqual({ ok: true, value: expectedMm });
 });
 
+test.each([
+  ['1,125', 'in', '.', 28.575],
+  ['1.125', 'in', ',', 28.575],
+  ['1,125', 'mm', '.', 1125],
+  ['1,125', 'mm', ',', 1.125],
+])('parseLength reads "%s" %s with locale separator "%s" as %s mm', (text, unit, separator, expectedMm) => {
+  expect(parseLength(text, unit, separator)).toEqual({ ok: true, value: expectedMm });
+});
+
 test.each(['abc', '1/0', '1/', '1/2/3', '1.5/2', '1e3', 'mm', '2 cm'])('parseLength rejects "%s"', (text) => {
   expect(parseLength(text, 'in', '.')).toEqual({
     ok: false,

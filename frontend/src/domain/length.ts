@@ -41,10 +41,13 @@ export function parseLength(
 
   const suffix = UNIT_SUFFIXES.find(({ pattern }) => pattern.test(trimmedText));
   const numberText = suffix ? trimmedText.replace(suffix.pattern, '') : trimmedText;
-  const value = parseFraction(numberText) ?? parseDecimal(numberText, decimalSeparator);
+  const unit = suffix?.unit ?? defaultUnit;
+  // Inches are written in thousandths and stay below 1,000, so `1,125` in is a decimal in every locale.
+  const separator = unit === 'in' ? /[.,]/.exec(numberText)?.[0] : undefined;
+  const value = parseFraction(numberText) ?? parseDecimal(numberText, separator ?? decimalSeparator);
   if (value === null) return rejectValue(`Enter millimetres or inches, like 2${decimalSeparator}5 or 1 1/4.`);
 
-  const lengthMm = Number((value * MM_PER_UNIT[suffix?.unit ?? defaultUnit]).toFixed(STORED_FRACTION_DIGITS));
+  const lengthMm = Number((value * MM_PER_UNIT[unit]).toFixed(STORED_FRACTION_DIGITS));
   return Math.abs(lengthMm) <= MAX_LENGTH_MM
     ? acceptValue(lengthMm)
     : rejectValue('A length can be up to 25 m (984 in).');
