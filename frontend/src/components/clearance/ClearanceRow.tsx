@@ -30,13 +30,13 @@ export function ClearanceRow({
       title={formatClearanceName(check)}
       subtitle={
         <>
-          <Text variant="label">{formatLength(valueMm)}</Text>
-          {minMm === null ? ' · no minimum' : ` · min ${formatLength(minMm)}`}
           {isSingleColumn && (
             <Text variant="badge" color={TONES[RESULT_STYLES[result].tone].content}>
-              {`\n${joinDetails(CLEARANCE_RESULT_LABELS[result], check.isResultOverridden && 'Overridden')}`}
+              {`${joinDetails(CLEARANCE_RESULT_LABELS[result], check.isResultOverridden && 'Overridden')}\n`}
             </Text>
           )}
+          <Text variant="label">{formatLength(valueMm)}</Text>
+          {minMm === null ? ' · no minimum' : ` · min ${formatLength(minMm)}`}
         </>
       }
       trailing={isSingleColumn ? null : <ResultBadge check={check} />}
