@@ -13,7 +13,7 @@ import { getRecordColumns, requireLiveRecord } from './readRecords';
 import { createRecord, updateRecord } from './saveRecords';
 import { clearanceChecks } from './schema/recordTables';
 
-export interface ClearanceSummary extends ClearanceCheck {
+interface ClearanceSummary extends ClearanceCheck {
   partNames: string[];
   photoId: string | null;
 }

@@ -1,5 +1,5 @@
 const LINKED_RECORD_TYPES = ['project', 'part', 'task', 'reminder'] as const;
-export type LinkedRecordType = (typeof LINKED_RECORD_TYPES)[number];
+type LinkedRecordType = (typeof LINKED_RECORD_TYPES)[number];
 
 export type DeepLink = { type: 'active' } | { type: LinkedRecordType; id: string };
 

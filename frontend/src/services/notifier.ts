@@ -10,7 +10,7 @@ export interface NotificationPayload {
   body: string;
 }
 
-export interface PendingNotification {
+interface PendingNotification {
   id: string;
   /** An ISO timestamp. */
   fireAt: string;

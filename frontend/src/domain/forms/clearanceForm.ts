@@ -22,7 +22,7 @@ const lengthInputSchema = z.object({
   storedMm: z.number().nullable(),
 });
 
-export type LengthInput = z.infer<typeof lengthInputSchema>;
+type LengthInput = z.infer<typeof lengthInputSchema>;
 
 const pointSchema = createRequiredTextSchema('Name this point.');
 

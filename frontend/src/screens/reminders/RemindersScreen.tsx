@@ -10,14 +10,14 @@ import { NotificationNotice } from '../../components/reminders/NotificationNotic
 import { ReminderRow } from '../../components/reminders/ReminderRow';
 import { BrandScreen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { listProjects } from '../../db/projects';
-import { combineQueries, useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { combineQueries } from '../../hooks/useDatabaseQuery';
+import { useProjectSummaries } from '../../hooks/useProjects';
 import { useReminders } from '../../hooks/useReminders';
 
 export function RemindersScreen() {
   const navigation = useNavigation();
   const remindersQuery = useReminders();
-  const projectsQuery = useDatabaseQuery(['projects'], listProjects);
+  const projectsQuery = useProjectSummaries();
   const addReminderAction: ButtonAction = {
     label: 'Add reminder',
     icon: 'add',
