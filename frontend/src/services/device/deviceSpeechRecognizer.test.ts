@@ -17,7 +17,7 @@ jest.mock('expo-speech-recognition', () => ({
   },
 }));
 
-const LOCALES = ['de-DE', 'en-GB', 'en-US'];
+const LOCALES = ['de-DE', 'en-GB', 'en-US', 'zh-HK', 'zh-CN'];
 
 function setOnDeviceLocales(onDeviceTags) {
   // On iOS the library reports every locale as installed.
@@ -48,10 +48,21 @@ beforeEach(() => {
   library.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 test('recognition starts in the device locale with requiresOnDeviceRecognition', async () => {
   await attemptRecognition('en-US');
 
   expect(library.start.mock.calls).toMatchObject([[{ lang: 'en-US', requiresOnDeviceRecognition: true }]]);
+});
+
+test.each([
+  ['en-US-u-mu-celsius', 'en-US'],
+  ['zh-Hans-CN', 'zh-CN'],
+])('device locale %s selects recognizer locale %s', async (languageTag, expectedTag) => {
+  await attemptRecognition(languageTag);
+
+  expect(library.start.mock.calls).toMatchObject([[{ lang: expectedTag }]]);
 });
 
 test('another region of the language is used when only that one runs on the device', async () => {
@@ -102,6 +113,15 @@ test('getAvailability reports a permanent denial without prompting', async () =>
   expect(await createDeviceSpeechRecognizer('en-US').getAvailability()).toBe('permissionDenied');
   expect(library.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === 'ios') {
+  test('recognition never starts in a build without the local module', async () => {
+    jest.replaceProperty(jest.requireMock('../../../modules/on-device-speech'), 'onDeviceSpeechModule', null);
+
+    expect(await attemptRecognition()).toBe('unsupported');
+    expect(library.start).not.toHaveBeenCalled();
+  });
+}
 
 if (Platform.OS === 'android') {
   test.each([31, 32])(

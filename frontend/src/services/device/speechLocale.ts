@@ -11,13 +11,13 @@ interface SpeechLocale {
   isInstalled: boolean;
 }
 
-/** Returns the `candidateTags` in the language of `languageTag`, an exact match first. */
+/** Returns the `candidateTags` in the language of `languageTag`, those that share the most subtags with it first. */
 function filterByLanguage(candidateTags: string[], languageTag: string): string[] {
-  const getLanguage = (tag: string) => tag.split('-')[0];
-  return [
-    ...candidateTags.filter((tag) => tag === languageTag),
-    ...candidateTags.filter((tag) => tag !== languageTag && getLanguage(tag) === getLanguage(languageTag)),
-  ];
+  const subtags = languageTag.split('-');
+  const countSharedSubtags = (tag: string) => tag.split('-').filter((subtag) => subtags.includes(subtag)).length;
+  return candidateTags
+    .filter((tag) => tag.split('-')[0] === subtags[0])
+    .sort((first, second) => countSharedSubtags(second) - countSharedSubtags(first));
 }
 
 /**
