@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertPart } from '../../../test/factories';
-import { fillField, openProject, pressButton, pressControl } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
-import { createTierFixture } from '../../../test/tierFixtures';
-import { requireLiveRecord } from '../../db/readRecords';
+import { requireLiveRecord } from '../../src/db/readRecords';
+import { insertPart } from '../factories';
+import { fillField, openProject, pressButton, pressControl } from '../interactions';
+import { renderApp } from '../renderApp';
+import { createTierFixture } from '../tierFixtures';
 
 async function openProjectWithMoneyHidden() {
   const { database, projectId } = await createTierFixture({ tier: 'free' });
   const part = await insertPart(database, projectId, { name: 'Alternator', priceCents: 12000 });
-  await renderApp(database);
+  const { printer } = await renderApp(database);
   await pressControl('tab', 'Settings');
   await pressControl('switch', 'Hide money');
   await pressControl('tab', 'Builds');
   await openProject();
-  return { database, part };
+  return { database, part, printer };
 }
 
 test.each([
@@ -28,6 +28,16 @@ test.each([
 
   expect((await screen.findAllByText('•••'))[0]).toBeVisible();
   expect([...screen.queryAllByText(/120/), ...screen.queryAllByLabelText(/120/)]).toEqual([]);
+});
+
+test('the report shows ••• in place of the price', async () => {
+  const { printer } = await openProjectWithMoneyHidden();
+
+  for (const name of ['Project menu', 'Export', 'Preview report']) await pressButton(name);
+  await screen.findByTestId('pdf-viewer');
+
+  expect(printer.renderedDocuments[0].html).toContain('•••');
+  expect(printer.renderedDocuments[0].html).not.toContain('120.00');
 });
 
 test('saving a part leaves its hidden price unchanged', async () => {
