@@ -1,14 +1,16 @@
 import { listCategories } from '@fendertag/frontend/src/db/categories';
 import type { Transaction } from '@fendertag/frontend/src/db/database';
-import { createParts } from '@fendertag/frontend/src/db/parts';
+import { createParts, updateParts } from '@fendertag/frontend/src/db/parts';
 import { createProject } from '@fendertag/frontend/src/db/projects';
 import { createRecords } from '@fendertag/frontend/src/db/saveRecords';
+import { toCalendarDate } from '@fendertag/frontend/src/domain/calendarDate';
 import type { Donor, FieldsOf, Part } from '@fendertag/frontend/src/domain/records';
 
 import { backdateTransaction, type SampleBuild, type SampleBuildDefinition, type SamplePartRow } from './sampleTypes';
 
 const GRAMS_PER_POUND = 453.59237;
 const DAYS_BETWEEN_CATEGORIES = 23;
+const DAYS_BETWEEN_INSTALLS = 14;
 
 function createPartFields(
   row: SamplePartRow,
@@ -60,6 +62,12 @@ export async function seedBuild(transaction: Transaction, definition: SampleBuil
         rows.map((row) => createPartFields(row, projectId, category.id, donors)),
       )),
     );
+  }
+
+  const installedParts = parts.filter((part) => part.status === 'installed');
+  for (const [index, part] of installedParts.entries()) {
+    const workDay = backdateTransaction(transaction, (installedParts.length - index) * DAYS_BETWEEN_INSTALLS);
+    await updateParts(workDay, [part.id], { installDate: toCalendarDate(workDay.now) });
   }
 
   return {
