@@ -25,6 +25,7 @@ export function useBackup() {
     if (!backup.ok) return;
     const { path, createdAt, missingPhotoCount } = backup.value;
     await runOperation(async () => {
+      // The share sheet does not report a cancellation, so the time says only when the file was made.
       await services.sharer.shareFile(path, 'application/zip');
       await database.write((transaction) => lastBackupTime.write(transaction, createdAt));
       lastBackupQuery.refetch();

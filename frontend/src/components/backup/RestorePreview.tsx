@@ -39,7 +39,8 @@ function describeCounts(counts: RecordCounts, { formatCount }: Formatters): stri
     const { singular, plural } = RECORD_LABELS[type];
     return counts[type] ? formatCount(counts[type], singular.toLowerCase(), plural.toLowerCase()) : null;
   });
-  return joinDetails(...countTexts);
+  // No-break spaces keep each count on one line with its label.
+  return joinDetails(...countTexts.map((text) => text?.replaceAll(' ', '\u00a0')));
 }
 
 interface RestorePreviewProps {

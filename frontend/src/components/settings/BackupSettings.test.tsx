@@ -14,7 +14,7 @@ beforeEach(async () => {
 test('Back up now shares a dated zip file and shows the date', async () => {
   await pressButton(/^Back up now/);
 
-  expect(await screen.findByText(/^Last backup: Jan 7, 2027/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Last made: Jan 7, 2027/)).toBeOnTheScreen();
   expect(services.sharer.sharedFiles).toMatchObject([
     { fileName: 'Fendertag backup 2027-01-07.zip', mimeType: 'application/zip' },
   ]);

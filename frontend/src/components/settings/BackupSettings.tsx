@@ -17,8 +17,8 @@ export function BackupSettings() {
           icon="archive-outline"
           tone={lastBackupAt === null ? 'warning' : 'primary'}
           title="Back up now"
-          subtitle="All builds and photos in one file. Save it off this phone."
-          caption={lastBackupAt ? `Last backup: ${formatDateTime(new Date(lastBackupAt))}` : 'No backup yet'}
+          subtitle="One file with all builds and photos. It’s only safe once you save it off this phone."
+          caption={lastBackupAt ? `Last made: ${formatDateTime(new Date(lastBackupAt))}` : 'No backup yet'}
           onPress={shareBackup}
         />
         <Row
