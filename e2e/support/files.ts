@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { pressButtons } from './interactions';
 
-export interface TestFile {
+interface TestFile {
   name: string;
   buffer: Buffer;
 }

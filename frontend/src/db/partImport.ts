@@ -25,7 +25,7 @@ export interface PartImportRequest {
 }
 
 /** The records that an import created. */
-export interface PartImport {
+interface PartImport {
   fileName: string;
   importedAt: string;
   createdIds: Record<'part' | 'category' | 'box' | 'donor', string[]>;

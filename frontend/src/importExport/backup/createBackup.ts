@@ -17,7 +17,7 @@ import {
 const BACKUP_DIRECTORY = `${TEMPORARY_DIRECTORY}/backup`;
 const STAGING_DIRECTORY = `${BACKUP_DIRECTORY}/staging`;
 
-export interface CreatedBackup {
+interface CreatedBackup {
   path: string;
   createdAt: string;
   /** The photos whose files are not on this device, as before sync has downloaded them. */

@@ -56,7 +56,7 @@ export function parsePriceCell(
   return price.ok ? acceptValue({ priceCents: price.value, currency }) : price;
 }
 
-export type DonorCells = Record<'name' | 'year' | 'make' | 'model' | 'vin' | 'chassisNumber', string>;
+type DonorCells = Record<'name' | 'year' | 'make' | 'model' | 'vin' | 'chassisNumber', string>;
 
 /** Reads a donor from one cell ("1969 Marlin Coupe"), from separate cells, or from both. */
 export function parseDonorCells(cells: DonorCells): ParseResult<SpreadsheetDonor> {

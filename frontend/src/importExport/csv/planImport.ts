@@ -12,7 +12,7 @@ import { readPart, type CellIssue, type PriceIssue, type RowFormat } from './rea
 import type { Table } from './readTable';
 
 /** A file and how the builder has chosen to read it. */
-export interface ImportDraft {
+interface ImportDraft {
   table: Table;
   columns: Column[];
   answers: Partial<FileFormat>;

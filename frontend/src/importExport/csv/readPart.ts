@@ -40,7 +40,7 @@ export interface RowFormat extends FileFormat {
   now: Date;
 }
 
-export interface PartReading {
+interface PartReading {
   part: SpreadsheetPart;
   cellIssues: CellIssue[];
   priceIssue: PriceIssue | null;

@@ -6,9 +6,12 @@ import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { createTestDatabase } from '../../../test/testDatabase';
 import { moveToTrash } from '../../db/trash';
+import { getThumbnailPath } from '../../domain/filePaths';
 
 async function chooseBackup(database, bytes) {
   const { documentPicker, fileStore } = await renderApp(database);
+  // The fake image decoder cannot make a thumbnail of the fixture's real JPEG.
+  await fileStore.writeFile(getThumbnailPath('photo-1'), 'thumbnail');
   documentPicker.nextDocument = createFakeDocument(fileStore, 'backup.zip', bytes);
   await pressControl('tab', 'Settings');
   await pressButton(/^Restore a backup/);
