@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { PartListQuery } from '../db/partList';
 import { EMPTY_PART_FILTER } from '../domain/partFilter';
@@ -15,11 +15,11 @@ export function usePartListQuery(projectId: string) {
     collapsedCategoryIds: [],
   });
 
-  function changeQuery(changes: Partial<PartListQuery>) {
+  const changeQuery = useCallback((changes: Partial<PartListQuery>) => {
     // A new search or filter expands every category, so that no match is hidden.
     const isNarrowing = 'searchQuery' in changes || 'filter' in changes;
     setChosenQuery((current) => ({ ...current, ...(isNarrowing && { collapsedCategoryIds: [] }), ...changes }));
-  }
+  }, []);
 
   // An order by price would reveal the ranking of hidden amounts.
   const query: PartListQuery =

@@ -79,7 +79,7 @@ export const parts = sqliteTable(
     notes: text().notNull(),
   },
   (table) => [
-    // Covers `aggregateParts` in its GROUP BY order.
+    // Covers `aggregateParts` in its GROUP BY order, and lets the list sort by name without reading table rows.
     index('partsForTotals').on(
       table.projectId,
       table.deletedAt,
@@ -88,6 +88,8 @@ export const parts = sqliteTable(
       table.status,
       table.priceCents,
       table.weightGrams,
+      table.sortKey,
+      table.id,
     ),
     index('partsByDonor').on(table.donorId, table.deletedAt, table.projectId, table.sortKey),
     index('partsByBox').on(table.boxId, table.deletedAt, table.projectId, table.sortKey),

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { DateField } from '../../components/form/DateField';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormLoader } from '../../components/form/FormLoader';
 import { FormScreen } from '../../components/form/FormScreen';
 import { NotesField } from '../../components/form/NotesField';
-import { IconButton } from '../../components/IconButton';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { pickChangedFields } from '../../domain/forms/changedFields';
 import { createModificationFormSchema, type ModificationInput } from '../../domain/forms/modificationForm';
@@ -14,7 +14,6 @@ import { useFormController } from '../../hooks/useFormController';
 import { useModificationActions } from '../../hooks/useHistory';
 import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../hooks/useServices';
-import { useDeleteRecords } from '../../hooks/useTrash';
 import type { ScreenProps } from '../../navigation/routeTypes';
 
 function ModificationForm({
@@ -36,7 +35,6 @@ function ModificationForm({
   });
   const { submitForm, closeForm, discardPrompt } = useFormController(form);
   const { logModification, updateModification } = useModificationActions();
-  const deleteRecords = useDeleteRecords();
 
   function saveModification(input: ModificationInput) {
     return modification
@@ -44,22 +42,11 @@ function ModificationForm({
       : logModification(partId, input);
   }
 
-  async function deleteModification(modificationId: string) {
-    if (await deleteRecords('modification', [modificationId])) closeForm();
-  }
-
   return (
     <FormScreen
       title={title}
       headerActions={
-        modification && (
-          <IconButton
-            icon="trash-outline"
-            label="Delete entry"
-            color="error"
-            onPress={() => deleteModification(modification.id)}
-          />
-        )
+        modification && <DeleteRecordButton type="modification" id={modification.id} onDeleted={closeForm} />
       }
       discardPrompt={discardPrompt}
       primaryAction={{ label: 'Save', onPress: () => submitForm(saveModification) }}

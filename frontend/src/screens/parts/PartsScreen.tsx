@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { CardSegment, getRowPosition, type RowPosition } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -27,6 +27,9 @@ type ListItem =
   | { kind: 'header'; key: string; section: PartSection }
   | { kind: 'part'; key: string; part: PartSummary; position: RowPosition };
 
+const getItemKey = (item: ListItem) => item.key;
+const getItemKind = (item: ListItem) => item.kind;
+
 function flattenSections(sections: PartSection[]): ListItem[] {
   return sections.flatMap((section): ListItem[] => [
     { kind: 'header', key: section.categoryId ?? 'no-category', section },
@@ -46,29 +49,35 @@ export function PartsScreen({ projectId }: ProjectTabProps) {
   const listQuery = usePartList(query);
   const { selectedIds, startSelection, endSelection, togglePart, selectMatchingParts } = usePartSelection();
   const openPart = useCallback((partId: string) => navigation.navigate('PartDetail', { partId }), [navigation]);
+  const addPart = useCallback(
+    (categoryId?: string | null) => navigation.navigate('PartForm', { projectId, categoryId: categoryId ?? undefined }),
+    [navigation, projectId],
+  );
 
-  function addPart(categoryId: string | null | undefined) {
-    navigation.navigate('PartForm', { projectId, categoryId: categoryId ?? undefined });
-  }
-
-  function renderItem({ item }: { item: ListItem }) {
-    if (item.kind === 'header') {
-      const { categoryId } = item.section;
-      const toggleSection = () =>
-        changeQuery({ collapsedCategoryIds: toggleItem(query.collapsedCategoryIds, categoryId) });
-      return <CategoryHeader section={item.section} onToggle={toggleSection} onAddPart={() => addPart(categoryId)} />;
-    }
-    return (
-      <CardSegment {...item.position}>
-        <PartRow
-          part={item.part}
-          isSelected={selectedIds?.includes(item.part.id)}
-          onPress={selectedIds ? togglePart : openPart}
-          onLongPress={togglePart}
-        />
-      </CardSegment>
-    );
-  }
+  // With stable `items` and `renderItem`, a keystroke renders no row until its results arrive.
+  const sections = listQuery.data?.sections;
+  const items = useMemo(() => flattenSections(sections ?? []), [sections]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => {
+      if (item.kind === 'header') {
+        const { categoryId } = item.section;
+        const toggleSection = () =>
+          changeQuery({ collapsedCategoryIds: toggleItem(query.collapsedCategoryIds, categoryId) });
+        return <CategoryHeader section={item.section} onToggle={toggleSection} onAddPart={() => addPart(categoryId)} />;
+      }
+      return (
+        <CardSegment {...item.position}>
+          <PartRow
+            part={item.part}
+            isSelected={selectedIds?.includes(item.part.id)}
+            onPress={selectedIds ? togglePart : openPart}
+            onLongPress={togglePart}
+          />
+        </CardSegment>
+      );
+    },
+    [addPart, changeQuery, openPart, query.collapsedCategoryIds, selectedIds, togglePart],
+  );
 
   return (
     <QueryView query={combineQueries(statisticsQuery, listQuery)}>
@@ -76,9 +85,9 @@ export function PartsScreen({ projectId }: ProjectTabProps) {
         <>
           <List
             testID={`results-for-${list.searchQuery}`}
-            data={flattenSections(list.sections)}
-            keyExtractor={(item) => item.key}
-            getItemType={(item) => item.kind}
+            data={items}
+            keyExtractor={getItemKey}
+            getItemType={getItemKind}
             renderItem={renderItem}
             onEndReached={listQuery.loadMore}
             ListHeaderComponent={
