@@ -180,7 +180,7 @@ CREATE TABLE `parts` (
 	`notes` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `partsForTotals` ON `parts` (`projectId`,`deletedAt`,`categoryId`,`currency`,`status`,`priceCents`,`weightGrams`);--> statement-breakpoint
+CREATE INDEX `partsForTotals` ON `parts` (`projectId`,`deletedAt`,`categoryId`,`currency`,`status`,`priceCents`,`weightGrams`,`sortKey`,`id`);--> statement-breakpoint
 CREATE INDEX `partsByDonor` ON `parts` (`donorId`,`deletedAt`,`projectId`,`sortKey`);--> statement-breakpoint
 CREATE INDEX `partsByBox` ON `parts` (`boxId`,`deletedAt`,`projectId`,`sortKey`);--> statement-breakpoint
 CREATE INDEX `partsBySupplier` ON `parts` (`supplier`,`deletedAt`,`projectId`);--> statement-breakpoint
