@@ -4,6 +4,7 @@ import decodeQrCode from 'jsqr';
 import { createLabelContent } from '../frontend/src/importExport/labels/labelDocument';
 import { LABEL_SHEETS } from '../frontend/src/importExport/labels/labelSheets';
 import { createPrintDocument } from '../frontend/src/importExport/print/pdfFile';
+import { createSilentProgress } from '../frontend/test/silentProgress';
 import { getVisibleText, openPreview, openSampleProject, openTab, pressButtons } from './support/interactions';
 import { printHtml } from './support/pdf';
 import { rasterizePage, readPageTexts, readPdfPages, readTextItems } from './support/pdfReader';
@@ -27,7 +28,7 @@ function createBox(index, name = `Box ${index + 1}`, location = 'Garage, shelf A
 
 async function printLabels(page, sheetId, boxes) {
   const job = { sheet: LABEL_SHEETS[sheetId], boxes, projectName: 'Red Rambler', startIndex: 0 };
-  const content = await createLabelContent(job, { signal: new AbortController().signal, reportProgress() {} });
+  const content = await createLabelContent(job, createSilentProgress());
   return printHtml(page, createPrintDocument(content).html);
 }
 

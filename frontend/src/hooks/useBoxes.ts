@@ -45,8 +45,8 @@ export function useBoxActions() {
     createBox: useDatabaseAction((transaction, projectId: string, input: BoxInput) =>
       createRecord(transaction, 'box', { ...input, projectId }),
     ),
-    updateBox: useDatabaseAction((transaction, boxId: string, input: BoxInput) =>
-      updateRecord(transaction, 'box', boxId, input),
+    updateBox: useDatabaseAction((transaction, boxId: string, changes: Partial<BoxInput>) =>
+      updateRecord(transaction, 'box', boxId, changes),
     ),
   };
 }

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getUserMessage } from '../domain/errors';
+import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';
 
 /** Resolves to null when it accepts `payload`, which ends scanning, or else to the rejection message to show. */
@@ -14,14 +15,8 @@ const REJECTION_DURATION_MS = 4000;
 export function useCameraPermission(): boolean | null {
   const { qrScanner } = useServices();
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
-  useEffect(() => {
-    const applyResult = (result: Promise<boolean>) => void result.then(setIsGranted, () => setIsGranted(false));
-    applyResult(qrScanner.requestPermission());
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') applyResult(qrScanner.checkPermission());
-    });
-    return () => subscription.remove();
-  }, [qrScanner]);
+  useEffect(() => void qrScanner.requestPermission().then(setIsGranted, () => setIsGranted(false)), [qrScanner]);
+  useForegroundEffect(() => qrScanner.checkPermission().then(setIsGranted, () => setIsGranted(false)));
   return isGranted;
 }
 

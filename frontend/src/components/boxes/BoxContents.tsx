@@ -13,7 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { BottomBar } from '../BottomBar';
 import { Card, CardSegment, getRowPosition } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { Icon } from '../Icon';
+import { IconSquare } from '../IconSquare';
 import { IconButton } from '../IconButton';
 import { List } from '../List';
 import { PartPickerSheet } from '../parts/PartPickerSheet';
@@ -25,28 +25,33 @@ import { Text } from '../Text';
 
 const QR_CODE_SIZE = 112;
 
-function BoxCard({ box }: { box: Box }) {
+function BoxOverview({ box }: { box: Box }) {
   return (
-    <Card isPadded>
-      <HorizontalStack>
-        <VerticalStack gap="tiny" style={styles.flexible}>
-          <Text role="heading" variant="header" selectable>
-            {box.name}
-          </Text>
-          <HorizontalStack gap="tiny">
-            <Icon name="location-outline" color="primary" />
-            <Text color="onSurfaceVariant" selectable style={styles.flexible}>
-              {box.location ?? 'No location yet'}
-            </Text>
-          </HorizontalStack>
-        </VerticalStack>
-        <QrCode payload={createBoxPayload(box.id)} size={QR_CODE_SIZE} label={`QR code of ${box.name}`} />
-      </HorizontalStack>
-    </Card>
+    <VerticalStack>
+      <Text role="heading" variant="hero" selectable>
+        {box.name}
+      </Text>
+      <Card isPadded>
+        <HorizontalStack>
+          <VerticalStack gap="small" style={styles.flexible}>
+            <IconSquare icon="location-outline" />
+            <View>
+              <Text variant="caption" color="onSurfaceVariant">
+                Location
+              </Text>
+              <Text variant="section" selectable>
+                {box.location ?? 'Not set'}
+              </Text>
+            </View>
+          </VerticalStack>
+          <QrCode payload={createBoxPayload(box.id)} size={QR_CODE_SIZE} label={`QR code of ${box.name}`} />
+        </HorizontalStack>
+      </Card>
+    </VerticalStack>
   );
 }
 
-/** The body of Box detail: the box's card, its parts and the actions on them. */
+/** The body of Box detail: the box's location and code, its parts and the actions on them. */
 export function BoxContents({ detail, onEndReached }: { detail: BoxDetail; onEndReached: () => void }) {
   const { box, parts, partCount } = detail;
   const navigation = useNavigation();
@@ -67,7 +72,7 @@ export function BoxContents({ detail, onEndReached }: { detail: BoxDetail; onEnd
         onEndReached={onEndReached}
         ListHeaderComponent={
           <>
-            <BoxCard box={box} />
+            <BoxOverview box={box} />
             {partCount > 0 && <SectionHeader title="In this box" caption={formatCount(partCount, 'part')} />}
           </>
         }

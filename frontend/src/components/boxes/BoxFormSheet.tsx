@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { suggestBoxName } from '../../domain/boxes';
 import { createBoxFormSchema, type BoxInput } from '../../domain/forms/boxForm';
+import { pickChangedFields } from '../../domain/forms/changedFields';
 import type { Box } from '../../domain/records';
 import { matchesSearchQuery } from '../../domain/searchText';
 import { useBoxActions } from '../../hooks/useBoxes';
@@ -34,6 +36,7 @@ function suggestLocations(boxes: Box[], text: string): string[] {
 export function BoxFormSheet({ projectId, projectBoxes, box, onSaved, onClose }: BoxFormSheetProps) {
   const { haptics } = useServices();
   const { createBox, updateBox } = useBoxActions();
+  const [initialBox] = useState(box);
   const otherNames = projectBoxes.map(({ name }) => name).filter((name) => name !== box?.name);
   const form = useForm({
     resolver: zodResolver(createBoxFormSchema(otherNames)),
@@ -42,7 +45,7 @@ export function BoxFormSheet({ projectId, projectBoxes, box, onSaved, onClose }:
   const locations = suggestLocations(projectBoxes, useWatch({ control: form.control, name: 'location' }));
 
   async function saveBox(input: BoxInput) {
-    const result = await (box ? updateBox(box.id, input) : createBox(projectId, input));
+    const result = await (initialBox ? updateBox(initialBox.id, pickChangedFields(initialBox, input)) : createBox(projectId, input));
     if (!result.ok) return;
     haptics.signalSuccess();
     onClose();

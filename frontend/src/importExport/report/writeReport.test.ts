@@ -4,6 +4,7 @@ import { buildPartFields, insertBox, insertDonor, insertPart, insertProject } fr
 import { createFakeFileStore } from '../../../test/fakes/fakeFileStore';
 import { createFakeImage, createFakeImageDecoder } from '../../../test/fakes/fakeImageDecoder';
 import { FakePrinter } from '../../../test/fakes/FakePrinter';
+import { createCancellingProgress, createSilentProgress } from '../../../test/silentProgress';
 import { createTestDatabase } from '../../../test/testDatabase';
 import { logModification } from '../../db/modifications';
 import { createParts, updateParts } from '../../db/parts';
@@ -52,13 +53,11 @@ async function insertPhoto(overrides = {}, fileContent = createFakeImage('engine
   if (fileContent) await services.fileStore.writeFile(getPhotoPath(photo.id), fileContent);
 }
 
-async function createReport(sections = REPORT_SECTIONS, { hideMoney = false, reportProgress = () => {} } = {}) {
+async function createReport(sections = REPORT_SECTIONS, { hideMoney = false, context = createSilentProgress() } = {}) {
   const formatters = {
     ...createFormatters('en-US', { hideMoney, weightUnit: 'kg', currency: 'USD' }),
     formatLength: (lengthMm) => `${lengthMm} mm`,
   };
-  const controller = new AbortController();
-  const context = { signal: controller.signal, reportProgress: (progress) => reportProgress(progress, controller) };
   const request = { projectId, sections, paperSize: 'a4', formatters, styleSheet: '' };
   const file = await writeReport(services, database, request, context);
   const html = await services.fileStore.readText(file.path);
@@ -201,8 +200,8 @@ test('a printer that does not paginate tables gets a header every 12 rows', asyn
 
 test('aborting while photos are added renders no PDF', async () => {
   await insertPhoto();
-  const reportProgress = ({ label }, controller) => label === 'Adding photo 1 of 1' && controller.abort();
+  const context = createCancellingProgress('Adding photo 1 of 1');
 
-  await expect(createReport(['photos'], { reportProgress })).rejects.toThrow('aborted');
+  await expect(createReport(['photos'], { context })).rejects.toThrow('aborted');
   expect(services.printer.renderedDocuments).toEqual([]);
 });
