@@ -45,7 +45,9 @@ export function BoxFormSheet({ projectId, projectBoxes, box, onSaved, onClose }:
   const locations = suggestLocations(projectBoxes, useWatch({ control: form.control, name: 'location' }));
 
   async function saveBox(input: BoxInput) {
-    const result = await (initialBox ? updateBox(initialBox.id, pickChangedFields(initialBox, input)) : createBox(projectId, input));
+    const result = await (initialBox
+      ? updateBox(initialBox.id, pickChangedFields(initialBox, input))
+      : createBox(projectId, input));
     if (!result.ok) return;
     haptics.signalSuccess();
     onClose();

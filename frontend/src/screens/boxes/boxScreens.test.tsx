@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { changeAppState } from '../../../test/appState';
 import { insertBox, insertPart, insertProject } from '../../../test/factories';
 import { scanQrCode } from '../../../test/fakes/FakeQrScanner';
 import { chooseOption, fillField, openProject, pressButton, pressControl } from '../../../test/interactions';
@@ -196,7 +196,7 @@ describe('scanning', () => {
     await screen.findByText('Camera access is off');
 
     qrScanner.isPermissionGranted = true;
-    await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+    await changeAppState('active');
 
     expect(await screen.findByTestId('qr-camera')).toBeOnTheScreen();
   });
