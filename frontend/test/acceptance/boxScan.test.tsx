@@ -8,7 +8,6 @@ import { renderApp } from '../renderApp';
 import { createTestDatabase } from '../testDatabase';
 
 const MODULE_PX = 4;
-const QUIET_ZONE_PX = 16;
 const IMAGE_PX = 200;
 
 /** Rasterizes the runs of dark modules in a label's SVG path, and decodes the image. */
@@ -16,7 +15,7 @@ function decodePrintedLabel(html: string) {
   const pixels = new Uint32Array(IMAGE_PX * IMAGE_PX).fill(0xffffffff);
   for (const [, column, row, length] of html.matchAll(/M(\d+) (\d+)h(\d+)/g)) {
     for (let line = 0; line < MODULE_PX; line++) {
-      const start = (QUIET_ZONE_PX + row * MODULE_PX + line) * IMAGE_PX + QUIET_ZONE_PX + column * MODULE_PX;
+      const start = (row * MODULE_PX + line) * IMAGE_PX + column * MODULE_PX;
       pixels.fill(0xff000000, start, start + length * MODULE_PX);
     }
   }

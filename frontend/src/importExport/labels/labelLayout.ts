@@ -1,6 +1,5 @@
-import { create as createQrCode } from 'qrcode';
-
 import { createBoxPayload } from '../../domain/boxes';
+import { drawQrCode } from '../../domain/qrCode';
 import type { Box } from '../../domain/records';
 import { estimateTextWidth, truncateText, wrapText } from '../../domain/wiring/textLayout';
 import type { LabelSheet } from './labelSheets';
@@ -26,7 +25,6 @@ export type LabelBox = Pick<Box, 'id' | 'name' | 'location'>;
 
 /** Absorbs the printer's feed error and the differences between makers' sheets. */
 const PADDING = 2;
-const QUIET_ZONE_MODULES = 4;
 const MAX_QR_WIDTH_FRACTION = 0.44;
 const LINE_HEIGHT = 1.2;
 const BASELINE_OFFSET = 0.95;
@@ -37,17 +35,9 @@ const MAX_LOCATION_LINES = 2;
 /** Leaves room for bold type, which is wider than `estimateTextWidth` assumes. */
 const USABLE_WIDTH_FRACTION = 0.92;
 
-/** Draws each horizontal run of dark modules as one rectangle, inside a square of `side` with the quiet zone. */
 function layOutQrCode(payload: string, side: number, top: number): LabelLayout['qrCode'] {
-  const { size, data } = createQrCode(payload).modules;
-  let path = '';
-  for (let row = 0; row < size; row++) {
-    const rowBits = data.subarray(row * size, (row + 1) * size).join('');
-    for (const run of rowBits.matchAll(/1+/g)) path += `M${run.index} ${row}h${run[0].length}v1H${run.index}z`;
-  }
-  const moduleSize = side / (size + 2 * QUIET_ZONE_MODULES);
-  const quietZone = QUIET_ZONE_MODULES * moduleSize;
-  return { path, transform: `translate(${PADDING + quietZone} ${top + quietZone}) scale(${moduleSize})` };
+  const { path, moduleCount } = drawQrCode(payload);
+  return { path, transform: `translate(${PADDING} ${top}) scale(${side / moduleCount})` };
 }
 
 function clampLines(text: string, fontSize: number, width: number, maxLineCount: number): string[] {
