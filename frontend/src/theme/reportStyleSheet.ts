@@ -26,7 +26,7 @@ export const REPORT_STYLE_SHEET = `
   .brand span, .vehicle, dt, th { font-weight: 600; letter-spacing: 0.04em; text-transform: uppercase; }
   .vehicle { font-size: 15px; }
   h1 { font-size: 40px; font-weight: 900; line-height: 1.15; }
-  .cover img { display: block; width: 100%; height: 370px; margin-top: 12px; border-radius: 16px; object-fit: cover; }
+  .cover img { display: block; width: 100%; height: 390px; margin-top: 12px; border-radius: 16px; object-fit: cover; }
   .plate { display: flex; justify-content: space-between; gap: 20px; margin-top: 12px; padding: 14px 28px; border-radius: 16px; background: ${colors.primaryContainer}; }
   dt { font-size: 9px; color: ${colors.onSurfaceVariant}; }
   dd { font-size: 16px; font-weight: 800; }
@@ -76,8 +76,8 @@ export const REPORT_STYLE_SHEET = `
   .diagram-note { margin-top: 8px; }
   .swatch { width: 18px; margin-right: 6px; border: 1px solid ${colors.onSurfaceVariant}; border-radius: 2px; }
 
-  .photo-row { display: flex; justify-content: space-between; padding-bottom: 10px; }
+  .photo-row { display: flex; justify-content: space-between; padding-bottom: 16px; }
   figure { width: 49%; }
-  figure img { display: block; width: 100%; height: 225px; border-radius: 8px; background: ${colors.surfaceVariant}; object-fit: contain; }
+  figure img { display: block; max-width: 100%; max-height: 232px; border-radius: 8px; }
   figcaption { padding-top: 4px; }
 `;

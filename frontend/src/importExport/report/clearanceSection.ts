@@ -19,7 +19,7 @@ export function renderClearanceChecks(context: ReportContext): MarkupContent {
   }
 
   return [
-    markup`<p class="introduction">A gap under its minimum fails, and one less than ${formatLength(WARNING_MARGIN_MM)} over it is a warning. The builder can override a result.</p>`,
+    markup`<p class="introduction">A gap under its minimum fails, and one less than ${WARNING_MARGIN_MM} mm over it is a warning. The builder can override a result.</p>`,
     renderTable(context, {
       rows: context.data.clearanceChecks,
       getNotes: (check) => check.notes,

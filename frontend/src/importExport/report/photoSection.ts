@@ -52,9 +52,10 @@ export function renderPhotos({ data, formatters, namesById }: ReportContext, pho
   function renderFigure({ dataUri, caption, takenAt, folderId }: EmbeddedPhoto): Markup {
     const folder = foldersById.get(folderId);
     const subject = folder && (namesById.get(folder.refId) ?? folder.name);
+    const dateText = formatDate(toCalendarDate(new Date(takenAt)));
     return markup`<figure>
       <img src="${dataUri}" alt="">
-      <figcaption><b>${caption}</b>${renderDetail(joinDetails(formatDate(toCalendarDate(new Date(takenAt))), subject))}</figcaption>
+      <figcaption><b>${caption ?? subject}</b>${renderDetail(joinDetails(dateText, caption && subject))}</figcaption>
     </figure>`;
   }
 

@@ -83,8 +83,9 @@ export async function writeReport(
   const photoUri = coverPhotoId === null ? null : await readPhotoDataUri(services, coverPhotoId, COVER_PHOTO_SIDE_PX);
 
   const { paginatesTables } = services.printer;
-  const context = { data, formatters, namesById: indexRecordNames(data), paginatesTables };
-  const sections = listPrintedSections(requestedSections, { ...data.counts, photos: photos.length });
+  const counts = { ...data.counts, photos: photos.length };
+  const context = { data: { ...data, counts }, formatters, namesById: indexRecordNames(data), paginatesTables };
+  const sections = listPrintedSections(requestedSections, counts);
   const reportDate = toCalendarDate(services.clock.getNow());
   const body = [renderCoverPage(context, { sections, reportDate, photoUri })];
   for (const [index, section] of sections.entries()) {
