@@ -16,6 +16,7 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 jest.mock('expo-sqlite/kv-store', () => ({ Storage: { setItem: async () => {} } }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   addNotificationReceivedListener: () => ({ remove: () => {} }),
