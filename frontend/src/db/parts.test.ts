@@ -33,7 +33,7 @@ test.each([
   [{ currency: 'EUR' }, 'Price $45.00 → €45.00'],
   [{ weightGrams: 5216 }, 'Weight set to 11.5 lb'],
   [{ installDate: '2026-03-23' }, 'Install date set to Mar 23, 2026'],
-  [{ notes: 'Rusty. Cleaned up.' }, 'Added to notes: “Cleaned up.”'],
+  [{ notes: 'Rusty. Cleaned up.' }, 'Notes edited'],
 ])('the edit %j writes the history entry "%s"', async (changes, expectedTitle) => {
   const part = await insertPart(database, project.id, { priceCents: 4500, notes: 'Rusty.' });
 

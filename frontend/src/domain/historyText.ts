@@ -91,6 +91,9 @@ export function describeModification(
 ): ModificationText {
   if (kind === 'manual') return { title: description, details: [] };
   if (isCreationEntry(fieldChanges)) return describeCreation(fieldChanges, formatters);
-  const [title = 'Edited', ...details] = fieldChanges.map((change) => describeChange(change, formatters));
+  const lines = fieldChanges.map((change) => describeChange(change, formatters));
+  // Notes can run to pages, so they are never the title.
+  if (fieldChanges[0]?.field === 'notes') return { title: 'Notes edited', details: lines };
+  const [title = 'Edited', ...details] = lines;
   return { title, details };
 }
