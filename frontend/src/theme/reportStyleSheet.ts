@@ -10,7 +10,8 @@ export const REPORT_STYLE_SHEET = `
     @bottom-right { content: "Fendertag · Page " counter(page) " of " counter(pages); white-space: nowrap; }
   }
   html { font: 10.5px/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.onSurface}; }
-  body { overflow-wrap: anywhere; }
+  /* A ligature splits its word in the PDF's text layer, which readers search and copy from. */
+  body { overflow-wrap: anywhere; font-variant-ligatures: none; }
   tbody, .diagram-note { break-inside: avoid; }
   /* WebKit can ignore break-inside when it prints, but keeps a line box whole. */
   .unbreakable { display: inline-block; width: 100%; vertical-align: top; }
