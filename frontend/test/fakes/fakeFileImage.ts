@@ -9,6 +9,6 @@ export function createFakeFileImage(fileStore: FakeFileStore) {
     useEffect(() => {
       if (!fileStore.files.has(path)) onError();
     }, [path, onError]);
-    return createElement('FileImage', { testID: path });
+    return fileStore.files.has(path) ? createElement('FileImage', { testID: path }) : null;
   };
 }

@@ -36,7 +36,14 @@ function convertResult({ assets }: ImagePickerResult): PickedPhoto[] {
 export const devicePhotoSource: PhotoSource = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
-    return granted ? convertResult(await launchCameraAsync(PICKER_OPTIONS)) : 'denied';
+    if (!granted) return 'denied';
+    try {
+      return convertResult(await launchCameraAsync(PICKER_OPTIONS));
+    } catch (error) {
+      // Before Android 10, launchCameraAsync also requests the storage permission.
+      if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+      throw error;
+    }
   },
 
   async pickFromLibrary() {
