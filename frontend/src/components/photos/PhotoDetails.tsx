@@ -16,7 +16,7 @@ import { useFolder, usePhotoActions } from '../../hooks/usePhotos';
 import { createStyles } from '../../theme/createStyles';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
+import { NotesField } from '../form/NotesField';
 import { Icon } from '../Icon';
 import { RECORD_ICONS } from '../recordIcons';
 import { Text } from '../Text';
@@ -36,7 +36,7 @@ function PhotoDetailsSheet({ photo, onClose }: { photo: Photo; onClose: () => vo
     <FormSheet title="Caption and date" form={form} submitLabel="Save" onSubmit={saveDetails} onClose={onClose}>
       {() => (
         <>
-          <TextField control={form.control} name="caption" label="Caption" multiline autoFocus />
+          <NotesField control={form.control} name="caption" label="Caption" autoFocus />
           <DateField control={form.control} name="date" label="Date taken" disallowsFuture />
         </>
       )}
