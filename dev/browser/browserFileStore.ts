@@ -2,20 +2,20 @@ import { createFileStore, type FileStore } from '@fendertag/frontend/src/service
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 /**
- * Keeps files as blobs in IndexedDB. The URI of a stored file is its path, and files from outside the
+ * Keeps files as byte arrays in IndexedDB. The URI of a stored file is its path, and files from outside the
  * store are object URLs. Instances with the same `storageName` share their files.
  */
 export function createBrowserFileStore(storageName: string): FileStore {
   const store = createStore(`${storageName}-files`, 'files');
 
-  async function readBlob(path: string): Promise<Blob> {
-    const blob = await get<Blob>(path, store);
-    if (!blob) throw new Error(`No file exists at path ${path}`);
-    return blob;
+  async function readBytes(path: string) {
+    const bytes = await get<Uint8Array<ArrayBuffer>>(path, store);
+    if (!bytes) throw new Error(`No file exists at path ${path}`);
+    return bytes;
   }
 
-  const readBytes = async (path: string) => new Uint8Array(await (await readBlob(path)).arrayBuffer());
-  const copyFile = async (sourcePath: string, targetPath: string) => set(targetPath, await readBlob(sourcePath), store);
+  const copyFile = async (sourcePath: string, targetPath: string) =>
+    set(targetPath, await readBytes(sourcePath), store);
 
   async function listDescendants(directoryPath: string): Promise<string[]> {
     return (await keys<string>(store)).filter((path) => path.startsWith(`${directoryPath}/`));
@@ -24,22 +24,23 @@ export function createBrowserFileStore(storageName: string): FileStore {
   return createFileStore({
     getUri: (path) => path,
     prepareUri: async (path) => path,
-    getSize: async (path) => (await get<Blob>(path, store))?.size ?? null,
+    getSize: async (path) => (await get<Uint8Array>(path, store))?.length ?? null,
     async listNames(directoryPath) {
       const paths = await listDescendants(directoryPath);
       return [...new Set(paths.map((path) => path.slice(directoryPath.length + 1).replace(/\/.*/, '')))];
     },
     readBytes,
-    readText: async (path) => (await readBlob(path)).text(),
+    readText: async (path) => new TextDecoder().decode(await readBytes(path)),
     readBase64: async (path) => btoa(Array.from(await readBytes(path), (byte) => String.fromCharCode(byte)).join('')),
-    writeFile: (path, content) => set(path, new Blob([content.slice()]), store),
+    writeFile: (path, content) =>
+      set(path, typeof content === 'string' ? new TextEncoder().encode(content) : content.slice(), store),
     copyFile,
     async moveFile(sourcePath, targetPath) {
       await copyFile(sourcePath, targetPath);
       await del(sourcePath, store);
     },
     async importFile(sourceUri, targetPath) {
-      await set(targetPath, await (await fetch(sourceUri)).blob(), store);
+      await set(targetPath, new Uint8Array(await (await fetch(sourceUri)).arrayBuffer()), store);
       URL.revokeObjectURL(sourceUri);
     },
     deleteFile: (path) => del(path, store),

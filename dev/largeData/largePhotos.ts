@@ -23,5 +23,5 @@ export async function seedLargePhotos({
     const owner: PhotoOwner = part ? { type: 'part', id: part.id } : { type: 'project', id: projectId };
     return [owner, random.pickItem(PICTURE_NAMES), random.nextInteger(BUILD_DURATION_DAYS)];
   });
-  await seedPhotos(transaction, services.fileStore, projectId, rows);
+  await seedPhotos(transaction, services, projectId, rows);
 }

@@ -45,7 +45,7 @@ function listRamblerPhotos(rambler: SampleBuild): PhotoRow[] {
 export async function seedSamplePhotos({ transaction, services, rambler, boat }: SampleContext): Promise<void> {
   /** The first of `rows` becomes the cover. */
   async function seedBuildPhotos({ projectId }: SampleBuild, rows: PhotoRow[]) {
-    const [coverPhotoId = null] = await seedPhotos(transaction, services.fileStore, projectId, rows);
+    const [coverPhotoId = null] = await seedPhotos(transaction, services, projectId, rows);
     await updateRecord(transaction, 'project', projectId, { coverPhotoId });
   }
 

@@ -1,9 +1,9 @@
 import type { Transaction } from '@fendertag/frontend/src/db/database';
 import { saveRecords } from '@fendertag/frontend/src/db/saveRecords';
-import { groupByKey, indexById } from '@fendertag/frontend/src/domain/collections';
+import { groupByKey, indexById, splitIntoBatches } from '@fendertag/frontend/src/domain/collections';
 import { getPhotoPath, getThumbnailPath } from '@fendertag/frontend/src/domain/filePaths';
 import { createAutomaticFolder, getFolderId, type PhotoOwner } from '@fendertag/frontend/src/domain/photos';
-import type { FileStore } from '@fendertag/frontend/src/services/fileStore';
+import { ensureThumbnail, type PhotoFileServices } from '@fendertag/frontend/src/services/photoFiles';
 import { subDays } from 'date-fns/subDays';
 import { Asset } from 'expo-asset';
 
@@ -12,6 +12,8 @@ import type { PictureName } from './renderPictures';
 
 export type PhotoRow = [owner: PhotoOwner, picture: PictureName, daysAgo: number, caption?: string];
 
+const WRITE_BATCH_SIZE = 10;
+
 async function loadPicture(name: PictureName): Promise<Uint8Array> {
   const requirePicture = require.context('./jpeg', false, /\.jpg$/);
   const response = await fetch(Asset.fromModule(requirePicture<number>(`./${name}.jpg`)).uri);
@@ -19,18 +21,31 @@ async function loadPicture(name: PictureName): Promise<Uint8Array> {
 }
 
 /** A sample picture is small enough to be its own thumbnail. */
-async function storePicture(fileStore: FileStore, name: PictureName, photoIds: string[]): Promise<void> {
-  const bytes = await loadPicture(name);
-  for (const photoId of photoIds) {
-    await fileStore.writeFile(getPhotoPath(photoId), bytes);
-    await fileStore.writeFile(getThumbnailPath(photoId), bytes);
+function writeBothFiles({ fileStore }: PhotoFileServices, photoId: string, bytes: Uint8Array): Promise<unknown> {
+  return Promise.all(
+    [getPhotoPath(photoId), getThumbnailPath(photoId)].map((path) => fileStore.writeFile(path, bytes)),
+  );
+}
+
+/** Repeats of a picture are stored at thumbnail size, so that thousands of photos seed quickly. */
+async function storePicture(services: PhotoFileServices, name: PictureName, photoIds: string[]): Promise<void> {
+  const [firstId, ...repeatIds] = photoIds;
+  if (firstId === undefined) return;
+  await writeBothFiles(services, firstId, await loadPicture(name));
+  if (repeatIds.length === 0) return;
+
+  await services.fileStore.deleteFile(getThumbnailPath(firstId));
+  await ensureThumbnail(services, firstId);
+  const thumbnailBytes = await services.fileStore.readBytes(getThumbnailPath(firstId));
+  for (const batch of splitIntoBatches(repeatIds, WRITE_BATCH_SIZE)) {
+    await Promise.all(batch.map((photoId) => writeBothFiles(services, photoId, thumbnailBytes)));
   }
 }
 
 /** Writes the files, folders and records of `rows` in bulk. Returns the photo ids in the order of `rows`. */
 export async function seedPhotos(
   transaction: Transaction,
-  fileStore: FileStore,
+  services: PhotoFileServices,
   projectId: string,
   rows: PhotoRow[],
 ): Promise<string[]> {
@@ -48,7 +63,7 @@ export async function seedPhotos(
   await Promise.all(
     [...groupByKey(entries, (entry) => entry.pictureName)].map(([pictureName, pictureEntries]) =>
       storePicture(
-        fileStore,
+        services,
         pictureName,
         pictureEntries.map(({ photo }) => photo.id),
       ),
