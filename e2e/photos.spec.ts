@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 import exifr from 'exifr';
 
 import { getButton, getVisibleText, openPreview, pressButtons, waitUntilSettled } from './support/interactions';
+import { previewReport } from './support/pdf';
 import { importFiles, openNewProjectPhotos, openSamplePhotos, selectOuterPhotos } from './support/photoInteractions';
 import { addCameraTags, createStripedJpeg, readColors } from './support/testPhotos';
 
@@ -12,9 +13,13 @@ const OLDER_PHOTO = createStripedJpeg('older.jpg', 800, 600, ['red', 'yellow', '
 const NEWER_PHOTO = createStripedJpeg('newer.jpg', 1600, 900, ['blue', 'lime', 'blue', 'lime']);
 const SENSOR_IMAGE = createStripedJpeg('camera.jpg', 800, 600, ['red', 'blue']);
 const CAMERA_PHOTO = { ...SENSOR_IMAGE, buffer: addCameraTags(SENSOR_IMAGE.buffer) };
+const TOP_AND_BOTTOM = [
+  [0.4, 0.2],
+  [0.4, 0.7],
+];
 
 async function openFolderWithPhotos(page, files) {
-  await openPreview(page, { scenario: 'empty' });
+  await openPreview(page, { scenario: 'empty', tier: 'pro' });
   await openNewProjectPhotos(page);
   await importFiles(page, files);
   await pressButtons(page, new RegExp(`${files.length} general photo`));
@@ -91,17 +96,24 @@ test('Swap puts the newer photo first', async ({ page }) => {
 });
 
 test('a photo with EXIF orientation 6 is upright in the grid and in Compare', async ({ page }) => {
-  const topAndBottom = [
-    [0.4, 0.2],
-    [0.4, 0.7],
-  ];
   const frame = await openCompare(page, [CAMERA_PHOTO, NEWER_PHOTO]);
-  await expect.poll(() => readColors(frame, topAndBottom)).toEqual(['red', 'blue']);
+  await expect.poll(() => readColors(frame, TOP_AND_BOTTOM)).toEqual(['red', 'blue']);
 
   await pressButtons(page, 'Back');
 
   const tile = page.getByRole('checkbox', { name: 'Photo, Jun 15, 2019' });
-  await expect.poll(() => readColors(tile, topAndBottom)).toEqual(['red', 'blue']);
+  await expect.poll(() => readColors(tile, TOP_AND_BOTTOM)).toEqual(['red', 'blue']);
+});
+
+test('a photo with EXIF orientation 6 is upright in the report', async ({ page }) => {
+  await openFolderWithPhotos(page, [CAMERA_PHOTO]);
+  await pressButtons(page, 'Back', 'Project menu', 'Export');
+  const html = await previewReport(page);
+
+  const reportPage = await page.context().newPage();
+  await reportPage.setContent(html);
+
+  expect(await readColors(reportPage.locator('img').last(), TOP_AND_BOTTOM)).toEqual(['red', 'blue']);
 });
 
 test('the stored file of a photo has its orientation applied and no GPS tags', async ({ page }) => {
