@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { startDrag, updateDrag, type Drag, type NodeDrag } from '../domain/wiring/dragging';
@@ -43,8 +43,9 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
 
   const targets = useSharedValue<DragTargets>({ terminals: [], nodes: [] });
   useEffect(() => targets.set(listDragTargets(layout)), [targets, layout]);
-  const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
-  const activeDrag: SharedValue<Drag | null> = useSharedValue<Drag | null>(null);
+  /** Where the finger went down, or null once the touch can no longer start a drag. */
+  const touchStart = useSharedValue<Point | null>(null);
+  const activeDrag = useSharedValue<Drag | null>(null);
   /** The viewport of the latest redraw while a pan or pinch is in progress, and null otherwise. */
   const requestedViewport = useSharedValue<Viewport | null>(null);
 
@@ -68,6 +69,7 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
       'worklet';
       if (activeDrag.get()) scheduleOnRN(onDragCancel);
       activeDrag.set(null);
+      touchStart.set(null);
     }
 
     function locateTouch(screenPoint: Point) {
@@ -82,9 +84,11 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
       .minDistance(touchTarget * TAP_SLOP_RATIO)
       .onBegin(({ x, y }) => touchStart.set({ x, y }))
       .onStart(({ numberOfPointers }) => {
+        const screenPoint = touchStart.get();
+        if (!screenPoint || numberOfPointers > 1) return;
         // Zoomed out, the targets of pins that are too small to draw cover the diagram and leave nowhere to pan.
-        if (numberOfPointers > 1 || liveViewport.get().zoom < MIN_TERMINAL_ZOOM) return;
-        const { point, radius } = locateTouch(touchStart.get());
+        if (liveViewport.get().zoom < MIN_TERMINAL_ZOOM) return;
+        const { point, radius } = locateTouch(screenPoint);
         activeDrag.set(startDrag(targets.get(), point, radius));
       })
       .onChange((event) => {

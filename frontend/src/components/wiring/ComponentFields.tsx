@@ -16,8 +16,6 @@ interface ComponentFieldsProps {
   projectId: string;
 }
 
-const PIN_FIELDS_PER_ROW = 2;
-
 function LinkedPartField({ form, projectId }: ComponentFieldsProps) {
   const { value: partId, onChange } = useController({ control: form.control, name: 'partId' }).field;
   const part = useRecord('part', partId ?? undefined).data;
@@ -46,10 +44,18 @@ export function ComponentFields({ form, projectId }: ComponentFieldsProps) {
   const pinCount = pinCountResult.ok ? pinCountResult.value : 0;
   const setPinCount = (count: number) =>
     form.setValue('pinCount', String(count), { shouldDirty: true, shouldValidate: true });
+  const renderPinField = (pin: number | undefined) =>
+    pin && <TextField control={control} name={`pinLabels.${pin - 1}`} label={`Pin ${pin}`} autoCorrect={false} />;
 
   return (
     <>
-      <TextField control={control} name="label" label="Label" placeholder="Alternator, relay, bulkhead plug…" />
+      <TextField
+        control={control}
+        name="label"
+        label="Label"
+        placeholder="Alternator, relay, bulkhead plug…"
+        autoFocus={!form.formState.defaultValues?.label}
+      />
       <LinkedPartField form={form} projectId={projectId} />
       <TextField
         control={control}
@@ -77,17 +83,10 @@ export function ComponentFields({ form, projectId }: ComponentFieldsProps) {
         }
       />
       {pinCount > 0 && <SectionHeader title="Pin names" caption="Optional" />}
-      {splitIntoBatches(listPinNumbers(pinCount), PIN_FIELDS_PER_ROW).map((pins) => (
-        <FieldRow key={pins[0]}>
-          {pins.map((pin) => (
-            <TextField
-              key={pin}
-              control={control}
-              name={`pinLabels.${pin - 1}`}
-              label={`Pin ${pin}`}
-              autoCorrect={false}
-            />
-          ))}
+      {splitIntoBatches(listPinNumbers(pinCount), 2).map(([leftPin, rightPin]) => (
+        <FieldRow key={leftPin}>
+          {renderPinField(leftPin)}
+          {renderPinField(rightPin)}
         </FieldRow>
       ))}
     </>

@@ -36,6 +36,7 @@ function ColorOptions({ initialColors, onConfirm, onClose }: WireColorSheetProps
   const [editedField, setEditedField] = useState<keyof WireColors>('color');
   const [customCode, setCustomCode] = useState(getCustomCode(initialColors.color));
   const [error, setError] = useState<string>();
+  const customColorResult = parseColorCode(customCode);
 
   function showColors(nextColors: WireColors, field: keyof WireColors) {
     setColors(nextColors);
@@ -52,9 +53,8 @@ function ColorOptions({ initialColors, onConfirm, onClose }: WireColorSheetProps
   }
 
   function confirmColors() {
-    const result = parseColorCode(customCode);
-    if (customCode.trim() !== '' && !result.ok) {
-      setError(result.message);
+    if (customCode.trim() !== '' && !customColorResult.ok) {
+      setError(customColorResult.message);
       return;
     }
     onClose();
@@ -105,7 +105,7 @@ function ColorOptions({ initialColors, onConfirm, onClose }: WireColorSheetProps
         <Field label="Custom colour" error={error}>
           <Input
             aria-label="Custom colour"
-            placeholder="#0FB5AE"
+            placeholder="Code, such as #0FB5AE"
             value={customCode}
             onChangeText={changeCustomCode}
             onSubmitEditing={confirmColors}
@@ -113,7 +113,7 @@ function ColorOptions({ initialColors, onConfirm, onClose }: WireColorSheetProps
             autoCapitalize="characters"
             autoCorrect={false}
             enterKeyHint="done"
-            leading={<WireSwatch {...colors} />}
+            leading={customColorResult.ok && <WireSwatch {...colors} />}
           />
         </Field>
         <Button label={`Use ${formatWireColors(colors)}`} onPress={confirmColors} />

@@ -5,7 +5,7 @@ export interface Range {
 }
 
 interface Reservation extends Range {
-  ownerKey: string | undefined;
+  ownerKeys: string[];
 }
 
 /** The distance between adjacent lanes, and the gap between two reservations in one lane. */
@@ -21,9 +21,9 @@ export function isInRange({ min, max }: Range, value: number): boolean {
 export class LaneMap {
   private readonly reservationsByLane = new Map<number, Reservation[]>();
 
-  reserveRange(lane: number, from: number, to: number, ownerKey?: string): void {
+  reserveRange(lane: number, from: number, to: number, ...ownerKeys: string[]): void {
     const reservations = this.reservationsByLane.get(lane) ?? [];
-    reservations.push({ min: Math.min(from, to), max: Math.max(from, to), ownerKey });
+    reservations.push({ min: Math.min(from, to), max: Math.max(from, to), ownerKeys });
     this.reservationsByLane.set(lane, reservations);
   }
 
@@ -31,7 +31,7 @@ export class LaneMap {
   getFreeRange(lane: number, position: number, ownerKey?: string): Range {
     const range = { min: -Infinity, max: Infinity };
     for (const reservation of this.reservationsByLane.get(lane) ?? []) {
-      if (ownerKey !== undefined && reservation.ownerKey === ownerKey) continue;
+      if (ownerKey !== undefined && reservation.ownerKeys.includes(ownerKey)) continue;
       if (reservation.max < position) range.min = Math.max(range.min, reservation.max + LANE_SPACING);
       else if (reservation.min > position) range.max = Math.min(range.max, reservation.min - LANE_SPACING);
       else return EMPTY_RANGE;

@@ -83,8 +83,7 @@ function findDirectBends(occupancy: Occupancy, request: RouteRequest): Point[] |
   const endRange = getBendRange(occupancy, end);
   const range = { min: Math.max(startRange.min, endRange.min), max: Math.min(startRange.max, endRange.max) };
   if (range.min > range.max) return null;
-  // Splitting a straight wire in the middle lets other wires of either port branch off its half.
-  if (start.y === end.y) return createBendsAtColumn(request, (start.x + end.x) / 2);
+  if (start.y === end.y) return [];
 
   const column = listColumns(range, start.direction).find((x) =>
     isInRange(occupancy.columns.getFreeRange(x, start.y), end.y),
@@ -128,17 +127,22 @@ function findDetourBends(occupancy: Occupancy, { start, end }: RouteRequest): Po
 /** For components too close together for a free route. The wire may overlap others or pass behind a component. */
 function createFallbackBends(request: RouteRequest): Point[] {
   const { start, end } = request;
+  if (start.y === end.y) return [];
   if (start.direction !== end.direction) return createBendsAtColumn(request, (start.x + end.x) / 2);
   const outerPort = (start.x - end.x) * start.direction > 0 ? start : end;
   return createBendsAtColumn(request, getStubX(outerPort));
 }
 
 function reserveRoute({ rows, columns }: Occupancy, { start, end }: RouteRequest, bends: Point[]): void {
+  if (bends.length === 0) {
+    rows.reserveRange(start.y, start.x, end.x, getPortKey(start), getPortKey(end));
+    return;
+  }
   let previous: Point = start;
   for (const bend of bends) {
     if (previous === start) rows.reserveRange(start.y, start.x, bend.x, getPortKey(start));
     else if (bend.y !== previous.y) columns.reserveRange(bend.x, previous.y, bend.y);
-    else if (bend.x !== previous.x) rows.reserveRange(bend.y, previous.x, bend.x);
+    else rows.reserveRange(bend.y, previous.x, bend.x);
     previous = bend;
   }
   rows.reserveRange(end.y, previous.x, end.x, getPortKey(end));
@@ -166,7 +170,6 @@ export function routeWires<Request extends RouteRequest>(
       const bends =
         findDirectBends(occupancy, request) ?? findDetourBends(occupancy, request) ?? createFallbackBends(request);
       reserveRoute(occupancy, request, bends);
-      const corners = bends.every((bend) => bend.y === request.start.y) ? [] : bends;
-      return { ...request, points: [request.start, ...corners, request.end].map(({ x, y }) => ({ x, y })) };
+      return { ...request, points: [request.start, ...bends, request.end].map(({ x, y }) => ({ x, y })) };
     });
 }
