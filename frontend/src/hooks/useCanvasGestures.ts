@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { startDrag, updateDrag, type Drag, type NodeDrag } from '../domain/wiring/dragging';
-import { MIN_TERMINAL_ZOOM } from '../domain/wiring/drawing';
+import { MIN_DETAIL_ZOOM } from '../domain/wiring/drawing';
 import type { Point } from '../domain/wiring/geometry';
 import { getHitRadius, listDragTargets, type DragTargets } from '../domain/wiring/hitTesting';
 import type { DiagramLayout } from '../domain/wiring/layout';
@@ -87,7 +87,7 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
         const screenPoint = touchStart.get();
         if (!screenPoint || numberOfPointers > 1) return;
         // Zoomed out, the targets of pins that are too small to draw cover the diagram and leave nowhere to pan.
-        if (liveViewport.get().zoom < MIN_TERMINAL_ZOOM) return;
+        if (liveViewport.get().zoom < MIN_DETAIL_ZOOM) return;
         const { point, radius } = locateTouch(screenPoint);
         activeDrag.set(startDrag(targets.get(), point, radius));
       })

@@ -4,11 +4,13 @@ import type { AppTheme } from './themes';
 export interface CanvasColors extends DiagramColors {
   grid: string;
   highlight: string;
+  selectedPin: string;
 }
 
 /** The light theme's `outline` is too faint for a shape that has no shadow. */
 const LIGHT_OUTLINE = '#C9CDD6';
 const GARAGE_GRID = '#444444';
+const HIGHLIGHT_ALPHA_HEX = '59';
 
 export function getCanvasColors({ colors, dark, isGarage }: AppTheme): CanvasColors {
   const outline = dark ? colors.outline : LIGHT_OUTLINE;
@@ -22,7 +24,8 @@ export function getCanvasColors({ colors, dark, isGarage }: AppTheme): CanvasCol
     note: colors.warningContainer,
     noteText: colors.warning,
     grid: isGarage ? GARAGE_GRID : outline,
-    highlight: colors.primary,
+    highlight: `${colors.primary}${HIGHLIGHT_ALPHA_HEX}`,
+    selectedPin: colors.primary,
   };
 }
 

@@ -60,7 +60,7 @@ export const DiagramLayer = memo(function DiagramLayer({
     drawGrid(rect, colors.grid, viewport.zoom),
     ...drawHighlight(layout, highlightedId, colors.highlight),
     ...drawDiagram(layout, colors, viewport.zoom),
-    ...drawSelectedPin(layout, selectedPin, colors.highlight),
+    ...drawSelectedPin(layout, selectedPin, colors.selectedPin),
   ];
   return <PositionedShapes shapes={shapes} rect={rect} zoom={viewport.zoom} />;
 });

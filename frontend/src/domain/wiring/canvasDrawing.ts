@@ -1,5 +1,5 @@
 import { NODE_RADIUS, TERMINAL_RADIUS } from './drawing';
-import { expandRect, GRID_SIZE, type Rect } from './geometry';
+import { GRID_SIZE, type Rect } from './geometry';
 import { listTerminals, type DiagramLayout } from './layout';
 import { isSamePin, type PinReference } from './pins';
 import { createPathShape, formatCirclePath, formatPolylinePath, formatRoundedRectPath, type Shape } from './shapes';
@@ -8,7 +8,7 @@ import { createPathShape, formatCirclePath, formatPolylinePath, formatRoundedRec
 
 const MIN_SCREEN_DOT_SPACING = 15;
 const SCREEN_DOT_SIZE = 1.5;
-const HIGHLIGHT_WIDTH = 12;
+const HIGHLIGHT_WIDTH = 16;
 
 /** Draws the dots as dashed lines: on Android a `Pattern` is a bitmap of whole pixels, which drifts off the grid. */
 export function drawGrid(rect: Rect, color: string, zoom: number): Shape {
@@ -32,7 +32,7 @@ export function drawHighlight(layout: DiagramLayout, recordId: string | undefine
     ...layout.wires.filter(isHighlighted).map(({ points }) => formatPolylinePath(points)),
     ...[...layout.components, ...layout.notes]
       .filter(isHighlighted)
-      .map(({ rect }) => formatRoundedRectPath(expandRect(rect, -2), NODE_RADIUS - 2)),
+      .map(({ rect }) => formatRoundedRectPath(rect, NODE_RADIUS)),
   ];
   return outlines.map((outline) =>
     createPathShape('highlight', [outline], { stroke: color, strokeWidth: HIGHLIGHT_WIDTH }),

@@ -10,7 +10,7 @@ import {
   formatRoundedRectPath,
   type Shape,
 } from './shapes';
-import { estimateTextWidth, truncateText } from './textLayout';
+import { estimateTextWidth, truncateText, wrapText } from './textLayout';
 
 export interface DiagramColors {
   component: string;
@@ -31,10 +31,12 @@ const WIRE_BORDER_RATIO = 1.4;
 const WIRE_LABEL_HEIGHT = 14;
 const TITLE_CENTER_OFFSET = 19;
 
-// In screen points. Smaller text is unreadable, and omitting it bounds the element count of a zoomed-out view.
-const MIN_SCREEN_FONT_SIZE = 4;
+/** Below this zoom, pins and small text are too small to read, and a component shows an enlarged title instead. */
+export const MIN_DETAIL_ZOOM = 0.3;
+/** Below this zoom, titles and stripes are omitted too, which bounds the element count of the largest diagram. */
+const MIN_TITLE_ZOOM = 0.15;
+const OVERVIEW_SCREEN_FONT_SIZE = 5.5;
 const MIN_SCREEN_WIRE_WIDTH = 1;
-export const MIN_TERMINAL_ZOOM = 0.28;
 
 function drawWires(wires: WireLayout[], colors: DiagramColors, zoom: number): Shape[] {
   const strokeWidth = Math.max(WIRE_WIDTH, MIN_SCREEN_WIRE_WIDTH / zoom);
@@ -44,7 +46,7 @@ function drawWires(wires: WireLayout[], colors: DiagramColors, zoom: number): Sh
   return [...groupByKey(wires, (wire) => wire.color)].flatMap(([color, group]) => {
     const paths = formatPaths(group);
     const stripes = [...groupByKey(group, (wire) => wire.stripeColor)].flatMap(([stroke, stripedWires]) =>
-      stroke
+      stroke && zoom >= MIN_TITLE_ZOOM
         ? createPathShape(`stripe${color}${stroke}`, formatPaths(stripedWires), {
             stroke,
             strokeWidth,
@@ -85,16 +87,6 @@ function drawWireLabel({ id, label, points }: WireLayout, colors: DiagramColors)
   ];
 }
 
-function drawTitle({ id, rect, title }: ComponentLayout, colors: DiagramColors): Shape {
-  return createTextShape(`${id}-title`, title, {
-    x: rect.x + NODE_PADDING,
-    y: rect.y + TITLE_CENTER_OFFSET,
-    fontSize: FONT_SIZES.title,
-    fontWeight: 'bold',
-    fill: colors.title,
-  });
-}
-
 function drawPinTexts({ id, rect, pins }: ComponentLayout, colors: DiagramColors): Shape[] {
   const xByAnchor = {
     start: rect.x + PIN_TEXT_INSET,
@@ -114,13 +106,46 @@ function drawPinTexts({ id, rect, pins }: ComponentLayout, colors: DiagramColors
   });
 }
 
-function drawTerminals(components: ComponentLayout[], colors: DiagramColors): Shape {
-  const circles = listTerminals(components).map((terminal) => formatCirclePath(terminal, TERMINAL_RADIUS));
-  return createPathShape('terminals', circles, { fill: colors.component, stroke: colors.terminal, strokeWidth: 2 });
+function drawComponentBodies(key: string, components: ComponentLayout[], colors: DiagramColors, zoom: number): Shape {
+  const outlines = components.map(({ rect }) => formatRoundedRectPath(rect, NODE_RADIUS));
+  const strokeWidth = Math.max(1, 1 / zoom);
+  return createPathShape(key, outlines, { fill: colors.component, stroke: colors.componentBorder, strokeWidth });
 }
 
-function drawNoteText({ id, rect, lines }: NoteLayout, colors: DiagramColors): Shape[] {
+function drawComponent(component: ComponentLayout, colors: DiagramColors, zoom: number): Shape[] {
+  const { id, rect, title } = component;
+  const circles = listTerminals([component]).map((terminal) => formatCirclePath(terminal, TERMINAL_RADIUS));
+  return [
+    drawComponentBodies(id, [component], colors, zoom),
+    createTextShape(`${id}-title`, title, {
+      x: rect.x + NODE_PADDING,
+      y: rect.y + TITLE_CENTER_OFFSET,
+      fontSize: FONT_SIZES.title,
+      fontWeight: 'bold',
+      fill: colors.title,
+    }),
+    ...drawPinTexts(component, colors),
+    createPathShape(`${id}-terminals`, circles, { fill: colors.component, stroke: colors.terminal, strokeWidth: 2 }),
+  ];
+}
+
+function drawOverviewTitle({ id, rect, title }: ComponentLayout, colors: DiagramColors, zoom: number): Shape[] {
+  const fontSize = OVERVIEW_SCREEN_FONT_SIZE / zoom;
+  const lines = wrapText(title, fontSize, rect.width).slice(0, Math.floor(rect.height / fontSize));
+  const { x, y } = getCenter(rect);
   return lines.map((line, index) =>
+    createTextShape(`${id}-title${index}`, line, {
+      x,
+      y: y + (index - (lines.length - 1) / 2) * fontSize,
+      fontSize,
+      fill: colors.title,
+      textAnchor: 'middle',
+    }),
+  );
+}
+
+function drawNote({ id, rect, lines }: NoteLayout, colors: DiagramColors, isDetailed: boolean): Shape[] {
+  const texts = (isDetailed ? lines : []).map((line, index) =>
     createTextShape(`${id}-line${index}`, line, {
       x: rect.x + NODE_PADDING,
       y: rect.y + NODE_PADDING + (index + 0.5) * NOTE_LINE_HEIGHT,
@@ -128,25 +153,22 @@ function drawNoteText({ id, rect, lines }: NoteLayout, colors: DiagramColors): S
       fill: colors.noteText,
     }),
   );
+  return [createPathShape(id, [formatRoundedRectPath(rect, NODE_RADIUS)], { fill: colors.note }), ...texts];
 }
 
 /** Returns the shapes of `layout` from back to front, without the details that are too small to read at `zoom`. */
 export function drawDiagram({ components, wires, notes }: DiagramLayout, colors: DiagramColors, zoom: number): Shape[] {
-  const isReadable = (fontSize: number) => fontSize * zoom >= MIN_SCREEN_FONT_SIZE;
-  const componentOutlines = components.map(({ rect }) => formatRoundedRectPath(rect, NODE_RADIUS));
-  const noteOutlines = notes.map(({ rect }) => formatRoundedRectPath(rect, NODE_RADIUS));
-  const componentStyle = { fill: colors.component, stroke: colors.componentBorder, strokeWidth: Math.max(1, 1 / zoom) };
-
-  return [
-    drawWires(wires, colors, zoom),
-    isReadable(FONT_SIZES.wireLabel) ? wires.flatMap((wire) => drawWireLabel(wire, colors)) : [],
-    createPathShape('components', componentOutlines, componentStyle),
-    isReadable(FONT_SIZES.title) ? components.map((component) => drawTitle(component, colors)) : [],
-    isReadable(FONT_SIZES.pin) ? components.flatMap((component) => drawPinTexts(component, colors)) : [],
-    zoom >= MIN_TERMINAL_ZOOM ? drawTerminals(components, colors) : [],
-    createPathShape('notes', noteOutlines, { fill: colors.note }),
-    isReadable(FONT_SIZES.note) ? notes.flatMap((note) => drawNoteText(note, colors)) : [],
-  ]
-    .flat()
-    .filter((shape) => (shape.kind === 'path' ? shape.attributes.d : shape.text) !== '');
+  const isDetailed = zoom >= MIN_DETAIL_ZOOM;
+  const layers = [drawWires(wires, colors, zoom)];
+  if (isDetailed) {
+    layers.push(wires.flatMap((wire) => drawWireLabel(wire, colors)));
+    layers.push(components.flatMap((component) => drawComponent(component, colors, zoom)));
+  } else {
+    layers.push([drawComponentBodies('components', components, colors, zoom)]);
+    if (zoom >= MIN_TITLE_ZOOM) {
+      layers.push(components.flatMap((component) => drawOverviewTitle(component, colors, zoom)));
+    }
+  }
+  layers.push(notes.flatMap((note) => drawNote(note, colors, isDetailed)));
+  return layers.flat().filter((shape) => (shape.kind === 'path' ? shape.attributes.d : shape.text) !== '');
 }

@@ -46,7 +46,9 @@ function createOccupancy(requests: RouteRequest[], obstacles: Rect[]): Occupancy
     for (let column = x; column <= x + width; column += LANE_SPACING) columns.reserveRange(column, y, y + height);
   }
   for (const port of requests.flatMap(({ start, end }) => [start, end])) {
-    rows.reserveRange(port.y, port.x, getStubX(port) - port.direction * LANE_SPACING, getPortKey(port));
+    const lastStubColumn = getStubX(port) - port.direction * LANE_SPACING;
+    rows.reserveRange(port.y, port.x, lastStubColumn, getPortKey(port));
+    columns.reserveRange(lastStubColumn, port.y, port.y);
   }
   return { rows, columns };
 }

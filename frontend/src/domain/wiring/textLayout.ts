@@ -35,7 +35,7 @@ export function truncateText(text: string, fontSize: number, maxWidth: number): 
   return `${getFittingPrefix(text, fontSize, maxWidth - fontSize).trimEnd()}…`;
 }
 
-/** Breaks `text` at line breaks and spaces, and inside a word that is wider than `maxWidth`. */
+/** Breaks `text` at line breaks and spaces, and inside a word wider than `maxWidth`, which must fit any character. */
 export function wrapText(text: string, fontSize: number, maxWidth: number): string[] {
   const lines: string[] = [];
   for (let remainder of text.split(/\r?\n/)) {
