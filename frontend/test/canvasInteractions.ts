@@ -22,7 +22,7 @@ export async function dragOnCanvas(from: Point, to: Point, { numberOfPointers = 
   await act(async () =>
     fireGestureHandler(getByGestureTestId('canvas-pan'), [
       { state: State.BEGAN, ...from },
-      { state: State.ACTIVE, ...from },
+      { state: State.ACTIVE, ...from, translationX: 0, translationY: 0 },
       { state: State.ACTIVE, ...to, ...translation, numberOfPointers },
       { state: isCancelled ? State.CANCELLED : State.END, ...to, ...translation },
     ]),
