@@ -3,6 +3,7 @@ import {
   keepLatestVersions,
   MAX_BATCH_RECORD_COUNT,
   MAX_RECORD_BYTES,
+  OVERSIZED_RECORD_REASON,
   syncRecordSchema,
   type RejectedRecord,
 } from '@fendertag/protocol';
@@ -33,9 +34,7 @@ function serializeRecord(input: unknown): SerializedRecord | RejectedRecord {
     // JSON.parse accepts any depth, and JSON.stringify then overflows the stack.
     return { type, id, reason: 'data: Nested too deeply' };
   }
-  if (Buffer.byteLength(json) > MAX_RECORD_BYTES) {
-    return { type, id, reason: `data: The record exceeds ${MAX_RECORD_BYTES} bytes` };
-  }
+  if (Buffer.byteLength(json) > MAX_RECORD_BYTES) return { type, id, reason: OVERSIZED_RECORD_REASON };
   return { type, id, updatedAt, changeId, isTombstone, json };
 }
 

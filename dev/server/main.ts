@@ -1,5 +1,5 @@
+import { DEV_SYNC_PORT } from './address';
 import { createInMemoryApp } from './createInMemoryApp';
-import { DEV_SYNC_PORT } from './port';
 
 // Like Metro, it listens on every interface, so that a phone on the same network can reach it.
 createInMemoryApp()

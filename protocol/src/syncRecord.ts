@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 /** The limit for a whole record as UTF-8 JSON. */
 export const MAX_RECORD_BYTES = 64 * 1024;
+export const OVERSIZED_RECORD_REASON = `data: The record exceeds ${MAX_RECORD_BYTES} bytes`;
 
 /** Ids are used in file names and URLs, so they hold no path or query characters. */
 export const idSchema = z.string().regex(/^[\w-]{1,80}$/);

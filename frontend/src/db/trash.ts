@@ -3,12 +3,15 @@ import { and, desc, isNotNull, type SQL } from 'drizzle-orm';
 import { attachRecordType, RECORD_TYPES, type RecordType, type TypedRecord } from '../domain/records';
 import { hasLiveOwners, isOneOf } from './conditions';
 import type { Reader, Transaction } from './database';
+import { isOrphan, ORPHAN_TYPES, type OrphanType } from './orphans';
 import { getOwnerLinks } from './ownership';
 import { findLiveRecords, selectRecords } from './readRecords';
 import { enqueueForPush } from './recordRows';
 import { createNextVersion, saveRecords } from './saveRecords';
 import { RECORD_TABLES } from './schema/recordTables';
 import { storeTombstones } from './tombstones';
+
+export type TrashEntry = (TypedRecord & { isOrphan: false }) | (TypedRecord<OrphanType> & { isOrphan: true });
 
 /** Sets `deletedAt` on these records only; what they own disappears through `isLive`. */
 export async function moveToTrash(transaction: Transaction, type: RecordType, ids: readonly string[]): Promise<void> {
@@ -42,16 +45,24 @@ function isInTrash(type: RecordType): SQL | undefined {
   return and(isNotNull(RECORD_TABLES[type].deletedAt), hasLiveOwners(type));
 }
 
-/** Lists the `limit` most recently deleted records of any type. */
-export async function listTrash(reader: Reader, limit: number): Promise<TypedRecord[]> {
-  const entriesByType: TypedRecord[][] = [];
+/** Lists the `limit` most recently deleted records of any type, and the orphans among them by their last edit. */
+export async function listTrash(reader: Reader, limit: number): Promise<TrashEntry[]> {
+  const entriesByType: TrashEntry[][] = [];
   for (const type of RECORD_TYPES) {
     const records = await selectRecords(reader, type, {
       where: isInTrash(type),
       orderBy: [desc(RECORD_TABLES[type].deletedAt)],
       limit,
     });
-    entriesByType.push(records.map((record) => attachRecordType(type, record)));
+    entriesByType.push(records.map((record) => ({ ...attachRecordType(type, record), isOrphan: false })));
+  }
+  for (const type of ORPHAN_TYPES) {
+    const records = await selectRecords(reader, type, {
+      where: isOrphan(type),
+      orderBy: [desc(RECORD_TABLES[type].updatedAt)],
+      limit,
+    });
+    entriesByType.push(records.map((record) => ({ ...attachRecordType(type, record), isOrphan: true })));
   }
   const getDeletedMs = ({ record }: TypedRecord) => Date.parse(record.deletedAt ?? record.updatedAt);
   return entriesByType
@@ -88,4 +99,5 @@ export function deletePermanently(transaction: Transaction, type: RecordType, id
 
 export async function emptyTrash(transaction: Transaction): Promise<void> {
   for (const type of RECORD_TYPES) await deleteWithOwnedRecords(transaction, type, isInTrash(type));
+  for (const type of ORPHAN_TYPES) await deleteWithOwnedRecords(transaction, type, isOrphan(type));
 }

@@ -1,11 +1,14 @@
 import { describeValidationError, type RecordVersion, type RejectedRecord, type SyncRecord } from '@fendertag/protocol';
 
+import type { Entitlement } from './entitlement';
 import { UserFacingError } from './errors';
 import type { RecordOf, RecordType } from './records';
 import { RECORD_SCHEMAS } from './recordSchemas';
 
 /** Increase this with every change to `RECORD_SCHEMAS`, so that older apps stop instead of dropping fields. */
 export const SCHEMA_VERSION = 1;
+
+export const ENTITLEMENT_TYPE = 'entitlement';
 
 export class NewerSchemaError extends UserFacingError {
   constructor(schemaVersion: number) {
@@ -35,6 +38,18 @@ export function createSyncRecord(type: RecordType, record: RecordOf<RecordType>)
 
 export function createSyncTombstone({ type, id, updatedAt, changeId }: Omit<RecordChange, 'record'>): SyncRecord {
   return { type, id, schemaVersion: SCHEMA_VERSION, updatedAt, changeId, isTombstone: true, data: null };
+}
+
+export function createEntitlementRecord({ tier, trialEndsAt, productId, verifiedAt }: Entitlement): SyncRecord {
+  return {
+    type: ENTITLEMENT_TYPE,
+    id: ENTITLEMENT_TYPE,
+    schemaVersion: SCHEMA_VERSION,
+    updatedAt: verifiedAt,
+    changeId: tier,
+    isTombstone: false,
+    data: { tier, trialEndsAt, productId, verifiedAt },
+  };
 }
 
 function parseSyncRecord({ type, id, updatedAt, changeId, data }: SyncRecord): RecordChange | RejectedRecord {

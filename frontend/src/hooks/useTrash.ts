@@ -1,11 +1,13 @@
 import { restoreCategory } from '../db/categories';
 import type { Transaction } from '../db/database';
+import { restoreOrphan } from '../db/orphans';
+import { listProjects } from '../db/projects';
 import { deletePermanently, emptyTrash, listTrash, moveToTrash, restoreFromTrash } from '../db/trash';
 import type { RecordType } from '../domain/records';
 import { RECORD_LABELS } from '../domain/recordText';
 import { showMessage } from '../store/messageStore';
 import { useDatabaseAction } from './useDatabaseAction';
-import { usePagedQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 import { useFormatters } from './useFormatters';
 
 type UndoOperation = (transaction: Transaction) => Promise<unknown>;
@@ -35,11 +37,16 @@ export function useTrashEntries() {
   return usePagedQuery(['trash'], listTrash, (entries) => entries.length);
 }
 
+export function useRestoreTargets() {
+  return useDatabaseQuery(['restoreTargets'], listProjects);
+}
+
 export function useTrashActions() {
   return {
     restoreRecord: useDatabaseAction((transaction, type: RecordType, id: string) =>
       type === 'category' ? restoreCategory(transaction, id) : restoreFromTrash(transaction, type, [id]),
     ),
+    restoreOrphan: useDatabaseAction(restoreOrphan),
     deletePermanently: useDatabaseAction(deletePermanently),
     emptyTrash: useDatabaseAction(emptyTrash),
   };

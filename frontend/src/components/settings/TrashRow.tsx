@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
+import type { TrashEntry } from '../../db/trash';
 import { toCalendarDate } from '../../domain/calendarDate';
-import type { RecordType, TypedRecord } from '../../domain/records';
+import type { RecordType } from '../../domain/records';
 import { getRecordText, RECORD_LABELS } from '../../domain/recordText';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,6 +12,7 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { MenuSheet } from '../MenuSheet';
 import { RecordThumbnail } from '../RecordThumbnail';
 import { Row } from '../Row';
+import { OrphanRestoreSheet } from './OrphanRestoreSheet';
 
 const CASCADE_WARNINGS: Partial<Record<RecordType, string>> = {
   project: 'Its parts, photos and everything else in it go with it.',
@@ -19,17 +21,18 @@ const CASCADE_WARNINGS: Partial<Record<RecordType, string>> = {
   diagramComponent: 'Its wires go with it.',
 };
 
-export function TrashRow({ entry }: { entry: TypedRecord }) {
+export function TrashRow({ entry }: { entry: TrashEntry }) {
   const { formatDate } = useFormatters();
   const { restoreRecord, deletePermanently } = useTrashActions();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'confirm' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'projects' | 'confirm' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const { type, record } = entry;
   const typeLabel = RECORD_LABELS[type].singular;
   const title = getRecordText(type, record).title || typeLabel;
 
   async function restoreEntry() {
-    if ((await restoreRecord(type, record.id)).ok) showMessage(`${typeLabel} restored`);
+    if (entry.isOrphan) setOpenSheet('projects');
+    else if ((await restoreRecord(type, record.id)).ok) showMessage(`${typeLabel} restored`);
   }
 
   return (
@@ -39,6 +42,7 @@ export function TrashRow({ entry }: { entry: TypedRecord }) {
         title={title}
         subtitle={joinDetails(
           typeLabel,
+          entry.isOrphan && 'its build was deleted for good',
           record.deletedAt && `deleted ${formatDate(toCalendarDate(new Date(record.deletedAt)))}`,
         )}
         onPress={() => setOpenSheet('menu')}
@@ -57,6 +61,9 @@ export function TrashRow({ entry }: { entry: TypedRecord }) {
           ]}
           onClose={closeSheet}
         />
+      )}
+      {openSheet === 'projects' && entry.isOrphan && (
+        <OrphanRestoreSheet type={entry.type} id={record.id} onClose={closeSheet} />
       )}
       {openSheet === 'confirm' && (
         <ConfirmSheet

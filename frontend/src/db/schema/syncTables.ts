@@ -1,4 +1,4 @@
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RecordType } from '../../domain/records';
 
@@ -17,3 +17,21 @@ export const outbox = sqliteTable('outbox', versionColumns, (table) => [
 export const tombstones = sqliteTable('tombstones', { ...versionColumns, updatedAt: text().notNull() }, (table) => [
   primaryKey({ columns: [table.type, table.id] }),
 ]);
+
+/** The photos whose file is not known to be both on this device and on the sync server. */
+export const photoQueue = sqliteTable('photoQueue', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  photoId: text().notNull().unique(),
+});
+
+/** The records that sync has set aside, because the server refused them (`push`) or they arrived invalid (`pull`). */
+export const rejectedRecords = sqliteTable(
+  'rejectedRecords',
+  {
+    type: text().notNull(),
+    id: text().notNull(),
+    direction: text({ enum: ['push', 'pull'] }).notNull(),
+    reason: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.type, table.id, table.direction] })],
+);

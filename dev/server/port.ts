@@ -1,1 +1,0 @@
-export const DEV_SYNC_PORT = 8788;
