@@ -312,6 +312,20 @@ CREATE TABLE `outbox` (
 	PRIMARY KEY(`type`, `id`)
 );
 --> statement-breakpoint
+CREATE TABLE `photoQueue` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`photoId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `photoQueue_photoId_unique` ON `photoQueue` (`photoId`);--> statement-breakpoint
+CREATE TABLE `rejectedRecords` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`direction` text NOT NULL,
+	`reason` text NOT NULL,
+	PRIMARY KEY(`type`, `id`, `direction`)
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`type` text NOT NULL,
 	`id` text NOT NULL,
