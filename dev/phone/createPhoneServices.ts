@@ -1,6 +1,7 @@
 import { createDeviceServices } from '@fendertag/frontend/src/services/device/createDeviceServices';
 import type { Services } from '@fendertag/frontend/src/services/services';
 import { reloadAppAsync } from 'expo';
+import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { Storage } from 'expo-sqlite/kv-store';
 
@@ -13,6 +14,7 @@ import {
   SCENARIO_NAMES,
 } from '../scenarios/scenario';
 import { withScenario } from '../scenarios/withScenario';
+import { getDevSyncUrl } from '../server/address';
 
 async function setOptionAndReload(optionName: string, value: string | null): Promise<void> {
   await (value === null ? Storage.removeItem(optionName) : Storage.setItem(optionName, value));
@@ -26,7 +28,7 @@ function createMenuItems(optionName: string, values: readonly (string | null)[])
   }));
 }
 
-/** The device services with the fake store, and the options that were chosen in the developer menu. */
+/** The device services with the fake store, the sync server beside Metro, and the developer menu's options. */
 export async function createPhoneServices(): Promise<Services> {
   await registerDevMenuItems([
     ...createMenuItems('scenario', SCENARIO_NAMES),
@@ -35,5 +37,6 @@ export async function createPhoneServices(): Promise<Services> {
   ]);
   const scenario = parseScenario((optionName) => Storage.getItemSync(optionName));
   const services = createDeviceServices(getStorageName(scenario));
-  return withScenario({ ...services, billing: new FakeBilling(scenario, Storage, services.clock) }, scenario);
+  const billing = new FakeBilling(scenario, Storage, services.clock);
+  return withScenario({ ...services, billing, syncBaseUrl: getDevSyncUrl(Constants.expoConfig?.hostUri) }, scenario);
 }

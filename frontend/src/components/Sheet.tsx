@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerVisibleSheet } from '../store/sheetStore';
 import { createStyles } from '../theme/createStyles';
 import { useAppTheme } from '../theme/themes';
 import { IconButton } from './IconButton';
@@ -48,6 +49,7 @@ function SheetSurface({
   const offset = useSharedValue(ENTER_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: ENTER_DURATION_MS })), [offset]);
+  useEffect(() => (isVisible ? registerVisibleSheet() : undefined), [isVisible]);
   useAndroidBackButton(onClose, isVisible);
 
   return (

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 
 import { BackgroundTasks } from '../components/BackgroundTasks';
 import { MessageBar } from '../components/MessageBar';
+import { SheetHost } from '../components/SheetHost';
 import { useAppTheme } from '../theme/themes';
 import { DeepLinkHandler } from './DeepLinkHandler';
 import { RootStack } from './RootStack';
@@ -13,9 +13,9 @@ export function AppNavigation() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       {/* A host inside the container gives sheets access to navigation. */}
-      <Portal.Host>
+      <SheetHost>
         <RootStack />
-      </Portal.Host>
+      </SheetHost>
       <MessageBar />
       <BackgroundTasks />
       <DeepLinkHandler />

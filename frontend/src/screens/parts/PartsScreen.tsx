@@ -12,15 +12,15 @@ import { PartRow } from '../../components/parts/PartRow';
 import { FreeTierBanner } from '../../components/pro/FreeTierBanner';
 import { ProjectTotals } from '../../components/projects/ProjectTotals';
 import { QueryView } from '../../components/QueryView';
-import type { PartSection } from '../../db/partList';
+import { listMatchingPartIds, type PartSection } from '../../db/partList';
 import type { PartSummary } from '../../db/partSummaries';
 import { toggleItem } from '../../domain/collections';
 import { EMPTY_PART_FILTER } from '../../domain/partFilter';
 import { combineQueries } from '../../hooks/useDatabaseQuery';
 import { usePartListQuery } from '../../hooks/usePartListQuery';
 import { usePartList } from '../../hooks/useParts';
-import { usePartSelection } from '../../hooks/usePartSelection';
 import { useProjectStatistics } from '../../hooks/useProjects';
+import { useSelection } from '../../hooks/useSelection';
 import type { ProjectTabProps } from '../../navigation/routeTypes';
 
 type ListItem =
@@ -47,7 +47,7 @@ export function PartsScreen({ projectId }: ProjectTabProps) {
   const { query, changeQuery } = usePartListQuery(projectId);
   const statisticsQuery = useProjectStatistics(projectId);
   const listQuery = usePartList(query);
-  const { selectedIds, startSelection, endSelection, togglePart, selectMatchingParts } = usePartSelection();
+  const { selectedIds, startSelection, endSelection, toggleId: togglePart, selectAll } = useSelection();
   const openPart = useCallback((partId: string) => navigation.navigate('PartDetail', { partId }), [navigation]);
   const addPart = useCallback(
     (categoryId?: string | null) => navigation.navigate('PartForm', { projectId, categoryId: categoryId ?? undefined }),
@@ -117,7 +117,7 @@ export function PartsScreen({ projectId }: ProjectTabProps) {
             <BulkEditBar
               projectId={projectId}
               partIds={selectedIds}
-              onSelectAll={() => selectMatchingParts(query)}
+              onSelectAll={() => selectAll((reader) => listMatchingPartIds(reader, query))}
               onEndSelection={endSelection}
             />
           ) : (

@@ -49,5 +49,10 @@ export const deviceCloudMirror: CloudMirror = {
   // Without the scope argument, the library takes this for its deprecated overload and copies nothing.
   copyFromCloud: (path, targetUri) =>
     CloudStorage.downloadFile(path, convertToPath(targetUri), CloudStorageScope.AppData),
-  deleteFile: (path) => CloudStorage.unlink(path),
+  async deleteFile(path) {
+    // unlink throws for a missing name, and a file that was never downloaded exists only as its placeholder.
+    for (const storedPath of [path, path.replace(/[^/]+$/, '.$&.icloud')]) {
+      if (await CloudStorage.exists(storedPath)) await CloudStorage.unlink(storedPath);
+    }
+  },
 };

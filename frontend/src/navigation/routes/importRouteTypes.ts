@@ -1,4 +1,0 @@
-export type ImportRouteParams = {
-  ImportParts: { projectId: string };
-  Restore: undefined;
-};

@@ -1,5 +1,0 @@
-import type { ProReason } from '../../domain/tierLimits';
-
-export type ProRouteParams = {
-  Pro: { reason?: ProReason };
-};
