@@ -3,11 +3,11 @@ import { readConfig } from './config';
 const REQUIRED_VARIABLES = { DATABASE_URL: 'postgres://localhost/fendertag', MEDIA_DIRECTORY: 'media' };
 
 describe('readConfig', () => {
-  it('listens on loopback by default', () => {
+  test('listens on loopback by default', () => {
     expect(readConfig(REQUIRED_VARIABLES)).toMatchObject({ host: '127.0.0.1', port: 8787 });
   });
 
-  it('reads the limits', () => {
+  test('reads the limits', () => {
     const variables = { REQUESTS_PER_MINUTE: '60', NEW_SPACES_PER_HOUR: '2', SPACE_QUOTA_MIB: '1' };
     expect(readConfig({ ...REQUIRED_VARIABLES, ...variables }).limits).toEqual({
       requestsPerMinute: 60,
@@ -16,7 +16,7 @@ describe('readConfig', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['DATABASE_URL', undefined],
     ['DATABASE_URL', 'localhost'],
     ['MEDIA_DIRECTORY', ''],

@@ -26,7 +26,7 @@ afterAll(async () => {
 
 describeServerContract((limits) => createApp({ ...stores, limits, logLevel: 'silent', trustedProxies: 'loopback' }));
 
-it('deletes only the stale temporary files when the media store opens', async () => {
+test('deletes only the stale temporary files when the media store opens', async () => {
   const uploadDirectory = join(storage.mediaDirectory, 'uploads');
   for (const fileName of ['stale', 'recent']) await writeFile(join(uploadDirectory, fileName), 'jpeg');
   await utimes(join(uploadDirectory, 'stale'), 0, 0);

@@ -50,7 +50,7 @@ afterAll(async () => {
 });
 
 describe('start', () => {
-  it('exits with one line when a setting is missing', async () => {
+  test('exits with one line when a setting is missing', async () => {
     const server = spawnServer({ DATABASE_URL: storage.databaseUrl });
     expect(await server.exitCode).toBe(1);
     expect(server.getOutput()).toBe('The sync server cannot start. MEDIA_DIRECTORY: Required, but not set\n');
@@ -67,24 +67,24 @@ describe('while the database is stopped', () => {
   });
   afterEach(() => storage.startDatabase());
 
-  it('exits with one line at start', async () => {
+  test('exits with one line at start', async () => {
     const server = spawnServer({ DATABASE_URL: storage.databaseUrl, MEDIA_DIRECTORY: storage.mediaDirectory });
     expect(await server.exitCode).toBe(1);
     expect(server.getOutput()).toMatch(/^The sync server cannot start\. DATABASE_URL: .+\n$/);
   });
 
-  it.each(['/health', '/sync/pull'])('answers %s with 503', async (path) => {
+  test.each(['/health', '/sync/pull'])('answers %s with 503', async (path) => {
     expect((await client.sendRequest('GET', path)).status).toBe(503);
   });
 
-  it('serves again once the database has restarted', async () => {
+  test('serves again once the database has restarted', async () => {
     await storage.startDatabase();
     expect(await client.pullRecords()).toEqual([buildRecord()]);
   });
 });
 
 describe('two instances', () => {
-  it('give a pulling client every record of concurrent pushes', async () => {
+  test('give a pulling client every record of concurrent pushes', async () => {
     const clients = createClients(servers[1]);
     async function pushBatches(writerIndex) {
       // Small batches overtake large ones unless the space is locked.
@@ -111,7 +111,7 @@ describe('two instances', () => {
 });
 
 describe('SIGKILL', () => {
-  it('loses no acknowledged record, and stores no partial batch', async () => {
+  test('loses no acknowledged record, and stores no partial batch', async () => {
     const server = await startServer();
     const [client, survivingClient] = createClients(server);
     const batches = Array.from({ length: 8 }, (_, index) => buildRecords(500, `batch${index}`));
@@ -129,7 +129,7 @@ describe('SIGKILL', () => {
     expect(storedIds.size % 500).toBe(0);
   });
 
-  it('leaves an acknowledged photo whole when it is being uploaded again', async () => {
+  test('leaves an acknowledged photo whole when it is being uploaded again', async () => {
     const server = await startServer();
     const [client, survivingClient] = createClients(server);
     await client.putMedia('photo-1', 'jpeg');
@@ -142,7 +142,7 @@ describe('SIGKILL', () => {
 });
 
 describe('SIGTERM', () => {
-  it('finishes the upload in progress and exits with 0', async () => {
+  test('finishes the upload in progress and exits with 0', async () => {
     const server = await startServer();
     const upload = await startUpload(server, createSpaceClient(server.url).token, 'photo-1');
 
@@ -155,14 +155,14 @@ describe('SIGTERM', () => {
 });
 
 describe('stored data', () => {
-  it('holds only the SHA-256 of a token', async () => {
+  test('holds only the SHA-256 of a token', async () => {
     await createSpaceClient(servers[0].url, 'a'.repeat(64)).pushRecords([buildRecord()]);
     const spacesJson = JSON.stringify(await storage.runQuery('SELECT * FROM spaces'));
     expect(spacesJson).toContain('ffe054fe7ae0cb6dc65c3af9b61d5209f439851db43d0ba5997337df154668eb');
     expect(spacesJson).not.toContain('a'.repeat(64));
   });
 
-  it('holds no record or photo of a deleted space', async () => {
+  test('holds no record or photo of a deleted space', async () => {
     const client = createSpaceClient(servers[0].url);
     await client.pushRecords([buildRecord({ id: 'erased' })]);
     await client.putMedia('photo-1', 'jpeg');
@@ -173,7 +173,7 @@ describe('stored data', () => {
     expect(existsSync(join(storage.mediaDirectory, hashToken(client.token)))).toBe(false);
   });
 
-  it('has a new epoch after the statement of the restore procedure', async () => {
+  test('has a new epoch after the statement of the restore procedure', async () => {
     const client = createSpaceClient(servers[0].url);
     const { epoch } = await client.pullPage();
     await storage.runQuery('UPDATE spaces SET epoch = gen_random_uuid()');
@@ -182,7 +182,7 @@ describe('stored data', () => {
 });
 
 describe('the log', () => {
-  it('holds no token, record or client address, even for a failed query', async () => {
+  test('holds no token, record or client address, even for a failed query', async () => {
     const client = createSpaceClient(servers[1].url);
     await storage.runQuery("ALTER TABLE records ADD CONSTRAINT failing_check CHECK (id <> 'failing')");
 

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildRecord } from '../../backend/test/spaceClient';
 import { formatPairingCode } from '../../frontend/src/domain/pairingCode';
 import { createProject, fillFields, getButton, openTab, pressButtons } from '../support/interactions';
-import { enableSync } from '../support/syncServer';
+import { enableSync } from '../support/syncInteractions';
 import { FRESH_INSTALL, type ScreenState } from './screenState';
 
 const EPOCH = 'epoch-1';

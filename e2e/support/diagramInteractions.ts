@@ -8,7 +8,7 @@ export function getCanvas(page: Page) {
   return page.getByRole('img', { name: /^Diagram with/ });
 }
 
-export function getCanvasText(page: Page, text: string) {
+function getCanvasText(page: Page, text: string) {
   return getCanvas(page).getByText(text, { exact: true });
 }
 

@@ -7,9 +7,9 @@ export interface NodeConnection extends SqlConnection {
   failingPattern: RegExp | null;
 }
 
-/** A real in-memory SQLite database. It outlives `close`, as a database file does. */
-export function createNodeConnection(): NodeConnection {
-  const sqlite = new NodeSqlite(':memory:');
+/** A real SQLite database, in memory by default. It outlives `close`, as a database file does. */
+export function createNodeConnection(path = ':memory:'): NodeConnection {
+  const sqlite = new NodeSqlite(path);
   const connection: NodeConnection = {
     failingPattern: null,
     async execute(sql, params = []) {

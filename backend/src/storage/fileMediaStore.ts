@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, type Stats } from 'node:fs';
+import { createReadStream, type Stats } from 'node:fs';
 import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -55,7 +55,9 @@ export async function openFileMediaStore(mediaDirectory: string): Promise<MediaS
       const temporaryPath = join(uploadDirectory, randomUUID());
       const discard = () => rm(temporaryPath, { force: true });
       try {
-        await pipeline(chunks, createWriteStream(temporaryPath, { flush: true }));
+        // Opened first: a stream opens lazily, and could create the file after an early failure has discarded it.
+        const file = await open(temporaryPath, 'w');
+        await pipeline(chunks, file.createWriteStream({ flush: true }));
         const { size } = await stat(temporaryPath);
         return { byteCount: size, commit: (space, photoId) => commitUpload(temporaryPath, space, photoId), discard };
       } catch (error) {

@@ -22,16 +22,16 @@ export function describeAccessContract(startServer) {
       await client.putMedia('photo-1', 'jpeg');
     });
 
-    it('answers /health without a token', async () => {
+    test('answers /health without a token', async () => {
       const response = await client.sendRequest('GET', '/health', undefined, { authorization: '' });
       expect(response).toMatchObject({ status: 200, body: { status: 'ok' } });
     });
 
-    it.each(ROUTES)('answers %s %s without a token with 401', async (method, path) => {
+    test.each(ROUTES)('answers %s %s without a token with 401', async (method, path) => {
       expect((await client.sendRequest(method, path, undefined, { authorization: '' })).status).toBe(401);
     });
 
-    it.each([
+    test.each([
       ['63 characters', `Bearer ${'a'.repeat(63)}`],
       ['non-hexadecimal characters', `Bearer ${'g'.repeat(64)}`],
       ['another scheme', `Basic ${'a'.repeat(64)}`],
@@ -39,21 +39,21 @@ export function describeAccessContract(startServer) {
       expect((await client.sendRequest('GET', '/sync/pull', undefined, { authorization })).status).toBe(401);
     });
 
-    it.each(ROUTES)('answers %s %s with 403 after the space is deleted', async (method, path) => {
+    test.each(ROUTES)('answers %s %s with 403 after the space is deleted', async (method, path) => {
       await client.deleteSpace();
       expect((await client.sendRequest(method, path)).status).toBe(403);
     });
 
-    it("returns none of another space's records", async () => {
+    test("returns none of another space's records", async () => {
       await otherClient.pushRecords([buildRecord({ id: 'own' })]);
       expect(await otherClient.pullRecords()).toMatchObject([{ id: 'own' }]);
     });
 
-    it("returns none of another space's photos", async () => {
+    test("returns none of another space's photos", async () => {
       expect((await otherClient.getMedia('photo-1')).status).toBe(404);
     });
 
-    it('keeps a space intact when another writes the same ids and is deleted', async () => {
+    test('keeps a space intact when another writes the same ids and is deleted', async () => {
       await otherClient.pushRecords([buildRecord({ updatedAt: LATER })]);
       await otherClient.putMedia('photo-1', 'other');
       await otherClient.deleteSpace();
@@ -61,7 +61,7 @@ export function describeAccessContract(startServer) {
       expect(String((await client.getMedia('photo-1')).body)).toBe('jpeg');
     });
 
-    it('forbids caching of responses', async () => {
+    test('forbids caching of responses', async () => {
       expect((await client.getMedia('photo-1')).headers.get('cache-control')).toBe('no-store');
     });
   });

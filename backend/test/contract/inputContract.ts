@@ -7,7 +7,7 @@ export function describeInputContract(startServer) {
 
     const createFieldError = (status, field) => ({ status, body: { message: expect.stringMatching(`^${field}: `) } });
 
-    it.each([
+    test.each([
       ['type', { type: 'part\u0000' }],
       ['id', { id: '../part' }],
       ['schemaVersion', { schemaVersion: 1.5 }],
@@ -27,22 +27,22 @@ export function describeInputContract(startServer) {
       expect(await client.pullRecords()).toMatchObject([{ id: 'valid' }]);
     });
 
-    it('rejects a record that is not an object', async () => {
+    test('rejects a record that is not an object', async () => {
       expect((await client.pushRecords([null])).body.rejected).toMatchObject([{ type: '', id: '' }]);
     });
 
-    it('rejects a record over 64 KiB of UTF-8', async () => {
+    test('rejects a record over 64 KiB of UTF-8', async () => {
       const { body } = await client.pushRecords([buildRecord({ data: { notes: 'é'.repeat(33_000) } })]);
       expect(body.rejected).toMatchObject([{ reason: 'data: The record exceeds 65536 bytes' }]);
     });
 
-    it('rejects a record that is nested too deeply to serialize', async () => {
+    test('rejects a record that is nested too deeply to serialize', async () => {
       const nestedArrays = '['.repeat(200_000) + ']'.repeat(200_000);
       const text = JSON.stringify({ records: [buildRecord()] }).replace('"Alternator"', nestedArrays);
       expect((await client.pushText(text)).body.rejected).toMatchObject([{ reason: expect.stringMatching('^data: ') }]);
     });
 
-    it.each([
+    test.each([
       ['', 'body'],
       ['{"records":', 'body'],
       ['null', 'body'],
@@ -52,27 +52,27 @@ export function describeInputContract(startServer) {
       expect(await client.pushText(text)).toMatchObject(createFieldError(400, field));
     });
 
-    it('answers an unknown content type with 415', async () => {
+    test('answers an unknown content type with 415', async () => {
       const response = await client.sendRequest('POST', '/sync/push', '<records/>', { 'content-type': 'text/xml' });
       expect(response).toMatchObject(createFieldError(415, 'content-type'));
     });
 
-    it('answers 501 records with 413', async () => {
+    test('answers 501 records with 413', async () => {
       expect(await client.pushRecords(buildRecords(501))).toMatchObject(createFieldError(413, 'records'));
     });
 
-    it('answers a push over 2 MiB with 413', async () => {
+    test('answers a push over 2 MiB with 413', async () => {
       const body = new Blob(['{"records":[]}'.padEnd(2 * 1024 * 1024 + 1)]).stream();
       expect(await client.pushText(body)).toMatchObject(createFieldError(413, 'body'));
     });
 
-    it.each(['yesterday', '', '2027-13-01T00:00:00Z', 'a&since=b'])('answers since=%s with 400', async (since) => {
+    test.each(['yesterday', '', '2027-13-01T00:00:00Z', 'a&since=b'])('answers since=%s with 400', async (since) => {
       expect(await client.sendRequest('GET', `/sync/pull?since=${since}`)).toMatchObject(
         createFieldError(400, 'since'),
       );
     });
 
-    it.each([
+    test.each([
       ['a path', '..%2Fphoto'],
       ['a NUL', 'photo%00'],
       ['200 characters', 'x'.repeat(200)],
@@ -81,12 +81,12 @@ export function describeInputContract(startServer) {
       expect(responses).toMatchObject([createFieldError(400, 'photoId'), createFieldError(400, 'photoId')]);
     });
 
-    it.each(['image/png', 'text/plain', 'application/json'])('answers a photo of type %s with 415', async (type) => {
+    test.each(['image/png', 'text/plain', 'application/json'])('answers a photo of type %s with 415', async (type) => {
       const response = await client.sendRequest('PUT', '/media/photo-1', '{}', { 'content-type': type });
       expect(response).toMatchObject(createFieldError(415, 'content-type'));
     });
 
-    it('answers an empty photo with 400', async () => {
+    test('answers an empty photo with 400', async () => {
       expect(await client.putMedia('photo-1', '')).toMatchObject(createFieldError(400, 'body'));
     });
   });

@@ -7,7 +7,7 @@ export function describeRecordContract(startServer) {
     let client;
     beforeEach(async () => (client = createSpaceClient(await startServer())));
 
-    it('returns a pushed record unchanged', async () => {
+    test('returns a pushed record unchanged', async () => {
       await client.pushRecords([buildRecord()]);
       expect(pullResponseSchema.parse(await client.pullPage())).toMatchObject({
         records: [buildRecord()],
@@ -15,12 +15,12 @@ export function describeRecordContract(startServer) {
       });
     });
 
-    it('answers a push and a pull with the same epoch', async () => {
+    test('answers a push and a pull with the same epoch', async () => {
       const { body } = await client.pushRecords([]);
       expect(body).toEqual({ epoch: (await client.pullPage()).epoch, rejected: [] });
     });
 
-    it.each([
+    test.each([
       [EARLIER, LATER],
       [LATER, EARLIER],
     ])('keeps the later updatedAt when %s is pushed before %s', async (...timestamps) => {
@@ -28,7 +28,7 @@ export function describeRecordContract(startServer) {
       expect(await client.pullRecords()).toMatchObject([{ updatedAt: LATER }]);
     });
 
-    it.each([
+    test.each([
       ['a', 'B'],
       ['B', 'a'],
     ])('breaks a tie by byte order when changeId %s is pushed before %s', async (...changeIds) => {
@@ -36,47 +36,47 @@ export function describeRecordContract(startServer) {
       expect(await client.pullRecords()).toMatchObject([{ changeId: 'a' }]);
     });
 
-    it('does not clamp a future updatedAt', async () => {
+    test('does not clamp a future updatedAt', async () => {
       await client.pushRecords([buildRecord({ updatedAt: '2099-01-01T00:00:00.000Z' })]);
       expect(await client.pullRecords()).toMatchObject([{ updatedAt: '2099-01-01T00:00:00.000Z' }]);
     });
 
-    it('keeps a tombstone over an older record', async () => {
+    test('keeps a tombstone over an older record', async () => {
       await client.pushRecords([buildRecord({ isTombstone: true, data: null, updatedAt: LATER })]);
       await client.pushRecords([buildRecord()]);
       expect(await client.pullRecords()).toMatchObject([{ isTombstone: true, data: null }]);
     });
 
-    it('returns a late push of an old edit after the cursor', async () => {
+    test('returns a late push of an old edit after the cursor', async () => {
       await client.pushRecords(buildRecords(500));
       const { nextSince } = await client.pullPage();
       await client.pushRecords([buildRecord({ id: 'old-edit', updatedAt: '2001-01-01T00:00:00.000Z' })]);
       expect(await client.pullRecords(nextSince)).toMatchObject([{ id: 'old-edit' }]);
     });
 
-    it('does not move a record past the cursor when its push is repeated', async () => {
+    test('does not move a record past the cursor when its push is repeated', async () => {
       await client.pushRecords([buildRecord()]);
       const { nextSince } = await client.pullPage();
       await client.pushRecords([buildRecord()]);
       expect(await client.pullPage(nextSince)).toMatchObject({ records: [], nextSince, hasMore: false });
     });
 
-    it('keeps the latest version of an id that is repeated in a batch', async () => {
+    test('keeps the latest version of an id that is repeated in a batch', async () => {
       await client.pushRecords([buildRecord(), buildRecord({ updatedAt: LATER }), buildRecord({ updatedAt: EARLIER })]);
       expect(await client.pullRecords()).toMatchObject([{ updatedAt: LATER }]);
     });
 
-    it.each(['nul \u0000', 'lone surrogate \ud83d', `'"\\{},NULL`, '🔧 Größe'])('keeps the text %j', async (name) => {
+    test.each(['nul \u0000', 'lone surrogate \ud83d', `'"\\{},NULL`, '🔧 Größe'])('keeps the text %j', async (name) => {
       await client.pushRecords([buildRecord({ data: { name } })]);
       expect(await client.pullRecords()).toMatchObject([{ data: { name } }]);
     });
 
-    it('accepts a type and a schemaVersion that it does not know', async () => {
+    test('accepts a type and a schemaVersion that it does not know', async () => {
       await client.pushRecords([buildRecord({ type: 'invoice', schemaVersion: 7 })]);
       expect(await client.pullRecords()).toMatchObject([{ type: 'invoice', schemaVersion: 7 }]);
     });
 
-    it('limits a page to 500 records', async () => {
+    test('limits a page to 500 records', async () => {
       await client.pushRecords(buildRecords(500));
       await client.pushRecords([buildRecord({ id: 'last' })]);
       const firstPage = await client.pullPage();
@@ -84,7 +84,7 @@ export function describeRecordContract(startServer) {
       expect(await client.pullPage(firstPage.nextSince)).toMatchObject({ records: [{ id: 'last' }], hasMore: false });
     });
 
-    it('limits a page to 2 MiB of records', async () => {
+    test('limits a page to 2 MiB of records', async () => {
       const data = { notes: 'x'.repeat(60_000) };
       for (const idPrefix of ['a', 'b']) await client.pushRecords(buildRecords(20, idPrefix, { data }));
       const firstPage = await client.pullPage();

@@ -1,4 +1,4 @@
-export const IDLE_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 10_000;
 
 export interface RequestControl {
   signal: AbortSignal;

@@ -12,7 +12,7 @@ beforeEach(() => {
   api = createSyncApi({ baseUrl: 'fake://server/prefix/', token: TOKEN, fileTransfer });
 });
 
-it.each([
+test.each([
   [401, 'disconnected'],
   [403, 'disconnected'],
   [429, 'serverError'],
@@ -23,17 +23,17 @@ it.each([
   await expect(api.pushRecords([])).rejects.toMatchObject({ failure });
 });
 
-it("reports a captive portal's page as unreachable", async () => {
+test("reports a captive portal's page as unreachable", async () => {
   adapter.mockResolvedValue({ status: 200, data: '<html>Sign in to the Wi-Fi</html>' });
   await expect(api.pushRecords([])).rejects.toMatchObject({ failure: 'unreachable' });
 });
 
-it('takes a 403 from deleteSpace as already deleted', async () => {
+test('takes a 403 from deleteSpace as already deleted', async () => {
   adapter.mockResolvedValue({ status: 403, data: '' });
   await expect(api.deleteSpace()).resolves.toBeUndefined();
 });
 
-it('uploads under a baseUrl with a path and a trailing slash', async () => {
+test('uploads under a baseUrl with a path and a trailing slash', async () => {
   fileTransfer.uploadFile.mockResolvedValue(204);
   await api.uploadPhoto('photo-1', 'file:///photo-1.jpg');
   expect(fileTransfer.uploadFile.mock.calls[0][0]).toMatchObject({
@@ -54,12 +54,12 @@ describe('the timeout', () => {
   beforeEach(() => jest.useFakeTimers({ now: 0 }));
   afterEach(() => jest.useRealTimers());
 
-  it('ends an unanswered request after 10 s', async () => {
+  test('ends an unanswered request after 10 s', async () => {
     adapter.mockImplementation(waitForAbort);
     expect(await measureTimeUntilFailure(api.pullRecords(undefined))).toBe(10_000);
   });
 
-  it('ends a transfer 10 s after its last progress', async () => {
+  test('ends a transfer 10 s after its last progress', async () => {
     fileTransfer.uploadFile.mockImplementation((request) => {
       for (const delayMs of [9000, 18_000]) setTimeout(request.onProgress, delayMs);
       return waitForAbort(request);

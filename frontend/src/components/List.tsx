@@ -5,7 +5,7 @@ import { useAppTheme } from '../theme/themes';
 import { useBottomInset } from './FloatingButton';
 
 /** FlashList anchors the first visible row by default, which would scroll past new and filtered-in rows. */
-export const NO_SCROLL_ANCHOR = { disabled: true };
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** A screen's virtualized list. Its last row scrolls clear of the floating button. */
 export function List<Item>(listProps: FlashListProps<Item>) {

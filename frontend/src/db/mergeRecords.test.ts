@@ -26,22 +26,22 @@ beforeEach(async () => {
 });
 
 describe('mergeRecords', () => {
-  it('stores a newer record with its own version', async () => {
+  test('stores a newer record with its own version', async () => {
     await merge([buildSyncPart({ ...part, name: 'Starter', updatedAt: FUTURE, changeId: 'remote' })]);
     expect(await findPart()).toMatchObject({ name: 'Starter', updatedAt: FUTURE, changeId: 'remote' });
   });
 
-  it('keeps the local record over an older one', async () => {
+  test('keeps the local record over an older one', async () => {
     await merge([buildSyncPart({ ...part, name: 'Starter', updatedAt: PAST })]);
     expect((await findPart()).name).toBe('Alternator');
   });
 
-  it('takes the greater changeId at an equal updatedAt', async () => {
+  test('takes the greater changeId at an equal updatedAt', async () => {
     await merge([buildSyncPart({ ...part, name: 'Starter', changeId: 'z' })]);
     expect((await findPart()).name).toBe('Starter');
   });
 
-  it('takes the latest of several versions in one batch', async () => {
+  test('takes the latest of several versions in one batch', async () => {
     await merge([
       buildSyncPart({ ...part, name: 'Latest', updatedAt: FUTURE, changeId: 'b' }),
       buildSyncPart({ ...part, name: 'Earlier', updatedAt: FUTURE, changeId: 'a' }),
@@ -49,29 +49,29 @@ describe('mergeRecords', () => {
     expect((await findPart()).name).toBe('Latest');
   });
 
-  it('changes nothing when repeated', async () => {
+  test('changes nothing when repeated', async () => {
     expect((await merge(await readAllSyncRecords(database))).winners).toEqual([]);
   });
 
-  it('deletes a record for a newer tombstone', async () => {
+  test('deletes a record for a newer tombstone', async () => {
     await merge([buildSyncTombstone({ id: part.id, updatedAt: FUTURE })]);
     expect(await findPart()).toBeNull();
   });
 
-  it('does not recreate a record that is older than its tombstone', async () => {
+  test('does not recreate a record that is older than its tombstone', async () => {
     await deletePart();
     await merge([buildSyncPart(part)]);
     expect(await findPart()).toBeNull();
   });
 
-  it('replaces a tombstone with a newer record', async () => {
+  test('replaces a tombstone with a newer record', async () => {
     await deletePart();
     await merge([buildSyncPart({ ...part, updatedAt: FUTURE })]);
     const versions = (await readAllSyncRecords(database)).filter((record) => record.id === part.id);
     expect(versions).toMatchObject([{ isTombstone: false }]);
   });
 
-  it('reports an invalid record and stores the others', async () => {
+  test('reports an invalid record and stores the others', async () => {
     const result = await merge([
       buildSyncPart({ ...part, id: 'invalid', quantity: -1 }),
       buildSyncPart({ ...part, id: 'valid' }),
@@ -82,26 +82,26 @@ describe('mergeRecords', () => {
     });
   });
 
-  it('reports a type that names an Object.prototype member as invalid', async () => {
+  test('reports a type that names an Object.prototype member as invalid', async () => {
     const { invalidRecords } = await merge([buildSyncTombstone({ type: 'constructor', id: 'x' })]);
     expect(invalidRecords).toEqual([{ type: 'constructor', id: 'x', reason: 'type: Unknown record type constructor' }]);
   });
 
-  it('refuses a batch that holds a greater schemaVersion', async () => {
+  test('refuses a batch that holds a greater schemaVersion', async () => {
     await expect(merge([{ ...buildSyncPart(part), schemaVersion: 2 }])).rejects.toThrow(NewerSchemaError);
   });
 
-  it('checks no tier limit', async () => {
+  test('checks no tier limit', async () => {
     const records = Array.from({ length: 30 }, (_, index) => buildSyncPart({ ...part, id: `part-${index}` }));
     expect((await merge(records)).winners).toHaveLength(30);
   });
 
-  it('removes the outbox row of a local edit that lost to the server', async () => {
+  test('removes the outbox row of a local edit that lost to the server', async () => {
     await merge([buildSyncPart({ ...part, updatedAt: FUTURE })]);
     expect(await listOutboxIds()).not.toContain(part.id);
   });
 
-  it.each(['cloud', 'backup'])('enqueues a winner from source %s', async (source) => {
+  test.each(['cloud', 'backup'])('enqueues a winner from source %s', async (source) => {
     await merge([buildSyncPart({ ...part, id: 'incoming' })], source);
     expect(await listOutboxIds()).toContain('incoming');
   });
@@ -110,19 +110,19 @@ describe('mergeRecords', () => {
 describe('readSyncRecordPages', () => {
   const readParts = async () => (await readAllSyncRecords(database)).filter((record) => record.type === 'part');
 
-  it('yields each record once across pages', async () => {
+  test('yields each record once across pages', async () => {
     const fieldsList = Array.from({ length: 999 }, () => buildPartFields(part.projectId));
     await database.write((transaction) => createRecords(transaction, 'part', fieldsList), { skipTierLimits: true });
     const ids = (await readParts()).map((record) => record.id);
     expect([ids.length, new Set(ids).size]).toEqual([1000, 1000]);
   });
 
-  it('includes records in the Trash', async () => {
+  test('includes records in the Trash', async () => {
     await database.write((transaction) => moveToTrash(transaction, 'part', [part.id]));
     expect(await readParts()).toMatchObject([{ isTombstone: false, data: { deletedAt: expect.any(String) } }]);
   });
 
-  it('includes tombstones', async () => {
+  test('includes tombstones', async () => {
     await deletePart();
     expect(await readParts()).toMatchObject([{ id: part.id, isTombstone: true, data: null }]);
   });

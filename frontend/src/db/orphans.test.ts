@@ -28,16 +28,16 @@ beforeEach(async () => {
   await deleteRemotely('project', deletedProject.id);
 });
 
-it('lists the parts and photos of a project with a tombstone in the Trash', async () => {
+test('lists the parts and photos of a project with a tombstone in the Trash', async () => {
   expect(await listTrashIds()).toEqual([part.id, 'photo-1']);
 });
 
-it('does not list a part whose project has not arrived yet', async () => {
+test('does not list a part whose project has not arrived yet', async () => {
   await merge([buildSyncPart({ ...part, id: 'early', projectId: 'unknown' })]);
   expect(await listTrashIds()).not.toContain('early');
 });
 
-it('restores a part with its donor, history, folder and photo', async () => {
+test('restores a part with its donor, history, folder and photo', async () => {
   await restore('part', part.id);
   const movedTypes = (await readAllSyncRecords(database))
     .filter(({ type, data }) => type !== 'category' && data?.projectId === targetProject.id)
@@ -45,18 +45,18 @@ it('restores a part with its donor, history, folder and photo', async () => {
   expect(movedTypes).toEqual(['donor', 'part', 'modification', 'photoFolder', 'photo']);
 });
 
-it('clears the reference to a donor that was deleted with the project', async () => {
+test('clears the reference to a donor that was deleted with the project', async () => {
   await deleteRemotely('donor', donor.id);
   await restore('part', part.id);
   expect((await findRecord('part', part.id)).donorId).toBeNull();
 });
 
-it("restores a photo into the project's own folder", async () => {
+test("restores a photo into the project's own folder", async () => {
   await restore('photo', 'photo-1');
   expect((await findRecord('photo', 'photo-1')).folderId).toBe(`auto_project_${targetProject.id}`);
 });
 
-it('deletes orphans when the Trash is emptied', async () => {
+test('deletes orphans when the Trash is emptied', async () => {
   await database.write(emptyTrash);
   expect(await listTrashIds()).toEqual([]);
 });

@@ -7,16 +7,16 @@ const CODE = '0093 8NKR KAYD XW0J 6HB7 H6NW VVR1 4D2P F2DB SQQG 28T5 CY4T QKFF G
 
 const tokenArbitrary = fc.uint8Array({ minLength: 32, maxLength: 32 }).map(encodeToken);
 
-it('formats a token as 14 groups of four', () => {
+test('formats a token as 14 groups of four', () => {
   expect(formatPairingCode(TOKEN)).toBe(CODE);
 });
 
-it('parses the code of any token', () => {
+test('parses the code of any token', () => {
   const property = fc.property(tokenArbitrary, (token) => parsePairingCode(formatPairingCode(token)).value === token);
   fc.assert(property, { seed: 1 });
 });
 
-it.each([
+test.each([
   ['lower case', CODE.toLowerCase()],
   ['no spaces', CODE.replaceAll(' ', '')],
   ['line breaks', `\ufeff${CODE.replaceAll(' ', '\r\n')}\n`],
@@ -27,7 +27,7 @@ it.each([
   expect(parsePairingCode(text)).toEqual({ ok: true, value: TOKEN });
 });
 
-it('rejects every code with one wrong character', () => {
+test('rejects every code with one wrong character', () => {
   const code = CODE.replaceAll(' ', '');
   const typos = [...code].flatMap((_, index) =>
     [...'0123456789ABCDEFGHJKMNPQRSTVWXYZ'].map(
@@ -37,7 +37,7 @@ it('rejects every code with one wrong character', () => {
   expect(typos.filter((typo) => typo !== code && parsePairingCode(typo).ok)).toEqual([]);
 });
 
-it.each([
+test.each([
   [' ', 'Enter the code from your other device.'],
   [CODE.slice(1), 'A pairing code has 56 characters. This one has 55.'],
   [`U${CODE.slice(1)}`, 'A pairing code has no “U”.'],

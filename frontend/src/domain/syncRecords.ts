@@ -6,7 +6,7 @@ import type { RecordOf, RecordType } from './records';
 import { RECORD_SCHEMAS } from './recordSchemas';
 
 /** Increase this with every change to `RECORD_SCHEMAS`, so that older apps stop instead of dropping fields. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export const ENTITLEMENT_TYPE = 'entitlement';
 

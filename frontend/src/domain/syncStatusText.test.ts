@@ -16,7 +16,7 @@ function summarize({ isRunning = false, recordFailure = null, photoFailure = nul
   return summarizeServerSync(status, formatters);
 }
 
-it.each([
+test.each([
   [{}, 'synced', 'Up to date'],
   [{ isRunning: true }, 'synced', 'Up to date'],
   [{ isRunning: true, lastSyncedAt: null }, 'active', 'Syncing'],

@@ -35,59 +35,59 @@ beforeEach(async () => {
 });
 
 describe('mirroring', () => {
-  it('copies records and photos without the server', async () => {
+  test('copies records and photos without the server', async () => {
     await tablet.syncCloud();
     expect(await readAllSyncRecords(tablet.database)).toEqual(await readAllSyncRecords(phone.database));
     expect(tablet.readPhoto('engine')).toBe('JPEG of engine');
   });
 
-  it('writes only its own snapshot for what it has merged', async () => {
+  test('writes only its own snapshot for what it has merged', async () => {
     await tablet.syncCloud();
     expect(tablet.cloud.writtenPaths).toEqual([`devices/${tablet.secretStore.secrets.get('cloudDeviceId')}.json`]);
   });
 
-  it('does not rewrite an identical snapshot', async () => {
+  test('does not rewrite an identical snapshot', async () => {
     phone.cloud.writtenPaths.length = 0;
     phone.remote.markSnapshotStale();
     await syncInTurn(tablet, phone);
     expect(phone.cloud.writtenPaths).toEqual([]);
   });
 
-  it('does not read a snapshot again until it changes', async () => {
+  test('does not read a snapshot again until it changes', async () => {
     await tablet.syncCloud();
     const readText = jest.spyOn(tablet.cloud, 'readText');
     await tablet.syncCloud();
     expect(readText).not.toHaveBeenCalled();
   });
 
-  it('enqueues the winners for the server', async () => {
+  test('enqueues the winners for the server', async () => {
     await tablet.syncRecords();
     await tablet.syncCloud();
     await tablet.syncRecords();
     expect(await server.listRecords('part')).toMatchObject([{ id: part.id }]);
   });
 
-  it("keeps a deletion over another device's stale snapshot", async () => {
+  test("keeps a deletion over another device's stale snapshot", async () => {
     await tablet.syncCloud();
     await phone.deletePermanently('part', part.id);
     await syncInTurn(phone, tablet);
     expect([await phone.findRecord('part', part.id), await tablet.findRecord('part', part.id)]).toEqual([null, null]);
   });
 
-  it('deletes the file of a permanently deleted photo', async () => {
+  test('deletes the file of a permanently deleted photo', async () => {
     await phone.deletePermanently('photo', 'engine');
     await phone.syncCloud();
     expect(await container.listNames('photos')).toEqual([]);
   });
 
-  it('never takes a missing file for a deletion', async () => {
+  test('never takes a missing file for a deletion', async () => {
     await tablet.syncCloud();
     for (const path of phone.cloud.writtenPaths) await container.deleteFile(path);
     await tablet.syncCloud();
     expect([await tablet.findRecord('part', part.id), tablet.readPhoto('engine')]).toEqual([part, 'JPEG of engine']);
   });
 
-  it.each([/devices/, /photos/])('retries while files matching %s are not downloaded', async (pendingPattern) => {
+  test.each([/devices/, /photos/])('retries while files matching %s are not downloaded', async (pendingPattern) => {
     tablet.cloud.pendingPattern = pendingPattern;
     await expect(tablet.syncCloud()).rejects.toMatchObject({ failure: 'filesPending' });
     tablet.cloud.pendingPattern = null;
@@ -95,7 +95,7 @@ describe('mirroring', () => {
     expect(tablet.readPhoto('engine')).toBe('JPEG of engine');
   });
 
-  it('writes the snapshot again after a failed write', async () => {
+  test('writes the snapshot again after a failed write', async () => {
     await phone.updateRecord('part', part.id, { name: 'Starter' });
     container.failingPattern = /devices/;
     await expect(phone.syncCloud()).rejects.toThrow('ENOSPC');
@@ -106,19 +106,19 @@ describe('mirroring', () => {
 });
 
 describe("another device's snapshot", () => {
-  it('blocks nothing when it is truncated', async () => {
+  test('blocks nothing when it is truncated', async () => {
     await container.writeFile('devices/other.json', '{"records":[{"type":');
     await tablet.syncCloud();
     expect(await tablet.findRecord('part', part.id)).toEqual(part);
   });
 
-  it('has its invalid records set aside', async () => {
+  test('has its invalid records set aside', async () => {
     await writeOtherSnapshot([null, buildSyncPart({ ...part, id: 'invalid', quantity: 0 })]);
     await phone.syncCloud();
     expect(await phone.listRejections()).toMatchObject([{ id: 'invalid', direction: 'pull' }]);
   });
 
-  it('stops the cycle before any write when its schemaVersion is greater', async () => {
+  test('stops the cycle before any write when its schemaVersion is greater', async () => {
     await writeOtherSnapshot([{ ...buildSyncPart(part), schemaVersion: 2 }]);
     await expect(tablet.syncCloud()).rejects.toThrow(NewerSchemaError);
     expect(tablet.cloud.writtenPaths).toEqual([]);
@@ -126,13 +126,13 @@ describe("another device's snapshot", () => {
 });
 
 describe('the device id', () => {
-  it('is new after a reinstall, which keeps only the secret store', async () => {
+  test('is new after a reinstall, which keeps only the secret store', async () => {
     const reinstalledPhone = await createCloudDevice({ secretStore: phone.secretStore });
     await reinstalledPhone.syncCloud();
     expect(await reinstalledPhone.findRecord('part', part.id)).toEqual(part);
   });
 
-  it('is new after a device transfer, which keeps only the database', async () => {
+  test('is new after a device transfer, which keeps only the database', async () => {
     phone.secretStore.secrets.clear();
     await phone.syncCloud();
     expect(await container.listNames('devices')).toHaveLength(2);
@@ -140,12 +140,12 @@ describe('the device id', () => {
 });
 
 describe('the iCloud account', () => {
-  it('is reported when it is signed out', async () => {
+  test('is reported when it is signed out', async () => {
     phone.cloud.container = null;
     await expect(phone.syncCloud()).rejects.toMatchObject({ failure: 'cloudUnavailable' });
   });
 
-  it('pauses the mirror in both directions when it changes', async () => {
+  test('pauses the mirror in both directions when it changes', async () => {
     container = phone.cloud.container = createFakeFileStore();
     await writeOtherSnapshot([buildSyncPart({ ...part, id: 'foreign' })]);
     await expect(phone.syncCloud()).rejects.toMatchObject({ failure: 'cloudAccountChanged' });
@@ -154,21 +154,21 @@ describe('the iCloud account', () => {
 });
 
 describe('deleteCopy', () => {
-  it('pauses the other devices, so that they do not upload the data again', async () => {
+  test('pauses the other devices, so that they do not upload the data again', async () => {
     await tablet.syncCloud();
     await phone.remote.deleteCopy();
     await expect(tablet.syncCloud()).rejects.toMatchObject({ failure: 'cloudAccountChanged' });
     expect(container.files.size).toBe(0);
   });
 
-  it("leaves another account's container alone", async () => {
+  test("leaves another account's container alone", async () => {
     container = phone.cloud.container = createFakeFileStore();
     await writeOtherSnapshot([]);
     await phone.remote.deleteCopy();
     expect(container.files.size).toBe(1);
   });
 
-  it('fails while the account that holds the copy is signed out', async () => {
+  test('fails while the account that holds the copy is signed out', async () => {
     phone.cloud.container = null;
     await expect(phone.remote.deleteCopy()).rejects.toMatchObject({ userMessage: expect.stringContaining('Sign in') });
   });

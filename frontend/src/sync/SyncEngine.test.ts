@@ -45,7 +45,7 @@ afterEach(async () => {
 });
 
 describe('before sync is on', () => {
-  it('sends nothing to the server or iCloud', async () => {
+  test('sends nothing to the server or iCloud', async () => {
     engine.handleCommit();
     engine.requestSync();
     await engine.restartSync();
@@ -54,24 +54,24 @@ describe('before sync is on', () => {
 });
 
 describe('enableSync', () => {
-  it('creates a token of 64 hexadecimal characters', async () => {
+  test('creates a token of 64 hexadecimal characters', async () => {
     device.secretStore.secrets.clear();
     await enableSync();
     expect(readToken()).toMatch(/^[0-9a-f]{64}$/);
   });
 
-  it('keeps an existing token', async () => {
+  test('keeps an existing token', async () => {
     await enableSync();
     expect(readToken()).toBe(TOKEN);
   });
 
-  it('does not replace a token that cannot be read', async () => {
+  test('does not replace a token that cannot be read', async () => {
     device.secretStore.isLocked = true;
     await expect(engine.enableSync()).rejects.toThrow();
     expect([readToken(), status]).toEqual([TOKEN, null]);
   });
 
-  it('sends the existing records and then their photos', async () => {
+  test('sends the existing records and then their photos', async () => {
     await device.addPhoto(project.id, 'engine');
     await enableSync();
     expect(status).toMatchObject({ pendingRecordCount: 0, photoCount: 1, pendingPhotoCount: 0 });
@@ -87,11 +87,11 @@ describe('while sync is not allowed', () => {
     await engine.restartSync();
   });
 
-  it('keeps the outbox', () => {
+  test('keeps the outbox', () => {
     expect(status).toMatchObject({ pendingRecordCount: 1, loops: { records: { isRunning: false } } });
   });
 
-  it('sends the outbox when the app starts with Pro again', async () => {
+  test('sends the outbox when the app starts with Pro again', async () => {
     await startEngine();
     await waitUntilIdle();
     expect(await server.listRecords('project')).toMatchObject([{ data: { name: 'Renamed' } }]);
@@ -101,7 +101,7 @@ describe('while sync is not allowed', () => {
 describe('a lost connection to the space', () => {
   beforeEach(enableSync);
 
-  it.each([
+  test.each([
     ['the token is revoked', () => server.deleteSpace()],
     ['the token did not survive a device transfer', () => device.secretStore.secrets.clear()],
   ])('is reported when %s', async (_description, disconnect) => {
@@ -111,7 +111,7 @@ describe('a lost connection to the space', () => {
     expect(status.loops.records.failure).toBe('disconnected');
   });
 
-  it('is not reported for a locked secret store', async () => {
+  test('is not reported for a locked secret store', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     device.secretStore.isLocked = true;
     await engine.restartSync();
@@ -121,7 +121,7 @@ describe('a lost connection to the space', () => {
 });
 
 describe('joinSpace', () => {
-  it('sends the records that the previous space had acknowledged', async () => {
+  test('sends the records that the previous space had acknowledged', async () => {
     await engine.createSpace();
     await waitUntilIdle();
     await engine.joinSpace(TOKEN);
@@ -133,18 +133,18 @@ describe('joinSpace', () => {
 describe('deleteSyncedData', () => {
   beforeEach(enableSync);
 
-  it('erases both remote copies and keeps the local one', async () => {
+  test('erases both remote copies and keeps the local one', async () => {
     await engine.deleteSyncedData();
     expect([(await server.getSpace()).isRevoked, container.files.size]).toEqual([true, 0]);
     expect(await device.findRecord('project', project.id)).toEqual(project);
   });
 
-  it('turns sync off and forgets the token', async () => {
+  test('turns sync off and forgets the token', async () => {
     await engine.deleteSyncedData();
     expect([status, readToken()]).toEqual([null, undefined]);
   });
 
-  it('keeps the token and stays on when the request fails', async () => {
+  test('keeps the token and stays on when the request fails', async () => {
     device.network.onRequest = dropRoutes(/DELETE/);
     await expect(engine.deleteSyncedData()).rejects.toMatchObject({ failure: 'unreachable' });
     expect([status, readToken()]).toEqual([expect.anything(), TOKEN]);

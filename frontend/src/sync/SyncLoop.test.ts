@@ -28,19 +28,19 @@ async function measureDelays(outcomes, randomValue) {
   return outcomes.map((_, index) => (startTimes[index + 1] - startTimes[index]) / 1000);
 }
 
-it('doubles the retry delay up to five minutes', async () => {
+test('doubles the retry delay up to five minutes', async () => {
   expect(await measureDelays(Array(10).fill(false), 1)).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
 });
 
-it('shortens a retry delay by up to half at random', async () => {
+test('shortens a retry delay by up to half at random', async () => {
   expect(await measureDelays([false, false], 0)).toEqual([1, 2]);
 });
 
-it('polls after a success, and starts the backoff again', async () => {
+test('polls after a success, and starts the backoff again', async () => {
   expect(await measureDelays([false, false, true, false], 1)).toEqual([2, 4, 60, 2]);
 });
 
-it('serves a burst of requests with one cycle, at the earliest deadline', async () => {
+test('serves a burst of requests with one cycle, at the earliest deadline', async () => {
   loop.requestCycle(2000);
   await jest.advanceTimersByTimeAsync(1999);
   loop.requestCycle(2000);
@@ -50,14 +50,14 @@ it('serves a burst of requests with one cycle, at the earliest deadline', async 
   expect(runCycle).toHaveBeenCalledTimes(1);
 });
 
-it('runs one more cycle after the active one for the requests made during it', async () => {
+test('runs one more cycle after the active one for the requests made during it', async () => {
   runCycle.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 100)));
   for (let requestCount = 0; requestCount < 3; requestCount++) loop.requestCycle();
   await jest.advanceTimersByTimeAsync(1000);
   expect(states.map((state) => state.isRunning)).toEqual([true, false, true, false]);
 });
 
-it.each([
+test.each([
   ['disconnected', new SyncError('disconnected', 'Status 403')],
   ['updateRequired', new NewerSchemaError(2)],
 ])('stops on the failure %s', async (failure, error) => {
@@ -68,14 +68,14 @@ it.each([
   expect(states).toMatchObject([{ isRunning: true }, { isRunning: false, failure }]);
 });
 
-it('reports a full disk as storageFull', async () => {
+test('reports a full disk as storageFull', async () => {
   runCycle.mockRejectedValue(new Error('database or disk is full'));
   loop.requestCycle();
   await jest.advanceTimersByTimeAsync(0);
   expect(states.at(-1).failure).toBe('storageFull');
 });
 
-it('aborts the active cycle on stop, and schedules nothing', async () => {
+test('aborts the active cycle on stop, and schedules nothing', async () => {
   runCycle.mockImplementation((signal) => new Promise((_, reject) => signal.addEventListener('abort', reject)));
   loop.requestCycle();
   await loop.stop();

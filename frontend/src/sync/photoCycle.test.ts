@@ -17,19 +17,19 @@ async function syncInTurn(...devices) {
   for (const device of devices) await device.syncAll();
 }
 
-it('copies a photo to another device', async () => {
+test('copies a photo to another device', async () => {
   await syncInTurn(phone, tablet);
   expect(tablet.readPhoto('engine')).toBe('JPEG of engine');
 });
 
-it('does not upload a photo again when its caption changes', async () => {
+test('does not upload a photo again when its caption changes', async () => {
   await phone.syncAll();
   await phone.updateRecord('photo', 'engine', { caption: 'Before the rebuild' });
   await phone.syncAll();
   expect(phone.network.requestedRoutes.filter((route) => route.startsWith('PUT'))).toEqual(['PUT /media/engine']);
 });
 
-it('retries a photo that is not on the server yet', async () => {
+test('retries a photo that is not on the server yet', async () => {
   await phone.syncRecords();
   await expect(tablet.syncAll()).rejects.toMatchObject({ failure: 'filesPending' });
   await phone.syncPhotos();
@@ -37,34 +37,34 @@ it('retries a photo that is not on the server yet', async () => {
   expect(tablet.readPhoto('engine')).toBe('JPEG of engine');
 });
 
-it('stops waiting for a photo that is permanently deleted', async () => {
+test('stops waiting for a photo that is permanently deleted', async () => {
   await phone.syncRecords();
   await tablet.syncRecords();
   await tablet.deletePermanently('photo', 'engine');
   await expect(tablet.syncPhotos()).resolves.toBeUndefined();
 });
 
-it('leaves no file after an interrupted download', async () => {
+test('leaves no file after an interrupted download', async () => {
   await phone.syncAll();
   tablet.network.onResponse = dropRoutes(/GET \/media/);
   await expect(tablet.syncAll()).rejects.toMatchObject({ failure: 'unreachable' });
   expect([...tablet.fileStore.files.keys()]).toEqual([]);
 });
 
-it('reports full storage when a download cannot be written', async () => {
+test('reports full storage when a download cannot be written', async () => {
   await phone.syncAll();
   tablet.fileStore.failingPattern = /./;
   await expect(tablet.syncAll()).rejects.toMatchObject({ cause: { message: expect.stringContaining('ENOSPC') } });
 });
 
-it('uploads the other photos when one fails', async () => {
+test('uploads the other photos when one fails', async () => {
   await phone.addPhoto(project.id, 'failing');
   phone.network.onRequest = dropRoutes(/PUT \/media\/failing/);
   await expect(phone.syncAll()).rejects.toMatchObject({ failure: 'unreachable' });
   expect(phone.network.requestedRoutes.at(-1)).toBe('PUT /media/engine');
 });
 
-it('makes one request for the whole queue while offline', async () => {
+test('makes one request for the whole queue while offline', async () => {
   await phone.addPhoto(project.id, 'dashboard');
   await phone.syncRecords();
   phone.network.isOnline = false;
@@ -73,7 +73,7 @@ it('makes one request for the whole queue while offline', async () => {
   expect(phone.network.requestedRoutes).toEqual(['HEAD /media/dashboard']);
 });
 
-it('still downloads while uploads exceed the quota', async () => {
+test('still downloads while uploads exceed the quota', async () => {
   await phone.syncAll();
   await tablet.syncRecords();
   await tablet.addPhoto(project.id, 'dashboard');
@@ -83,20 +83,20 @@ it('still downloads while uploads exceed the quota', async () => {
   expect(tablet.readPhoto('engine')).toBe('JPEG of engine');
 });
 
-it('sets a photo over 25 MiB aside', async () => {
+test('sets a photo over 25 MiB aside', async () => {
   await phone.addPhoto(project.id, 'panorama', new Uint8Array(25 * 1024 * 1024 + 1));
   await phone.syncAll();
   expect(await phone.listRejections()).toMatchObject([{ type: 'photo', id: 'panorama' }]);
 });
 
-it('uploads every photo again to a server that was restored without them', async () => {
+test('uploads every photo again to a server that was restored without them', async () => {
   await phone.syncAll();
   await server.restoreSpace(await server.listRecords());
   await syncInTurn(phone, tablet);
   expect(tablet.readPhoto('engine')).toBe('JPEG of engine');
 });
 
-it('uploads a photo again when a later edit wins over its deletion', async () => {
+test('uploads a photo again when a later edit wins over its deletion', async () => {
   await syncInTurn(phone, tablet);
   await phone.deletePermanently('photo', 'engine');
   phone.fileStore.files.clear();

@@ -45,7 +45,7 @@ function runDuringNextPush(device, action) {
 }
 
 describe('transfer', () => {
-  it.each([
+  test.each([
     ['more than 500 records', 1100, ''],
     ['more than 2 MiB', 100, '€'.repeat(8000)],
   ])('copies %s to a device on the free tier', async (_description, partCount, notes) => {
@@ -54,20 +54,20 @@ describe('transfer', () => {
     expect(await readAllSyncRecords(tablet.database)).toEqual(await readAllSyncRecords(phone.database));
   });
 
-  it('copies a permanent deletion', async () => {
+  test('copies a permanent deletion', async () => {
     await tablet.syncRecords();
     await phone.deletePermanently('part', part.id);
     await syncInTurn(phone, tablet);
     expect(await tablet.findRecord('part', part.id)).toBeNull();
   });
 
-  it('only pulls when nothing has changed', async () => {
+  test('only pulls when nothing has changed', async () => {
     phone.network.requestedRoutes.length = 0;
     await phone.syncRecords();
     expect(phone.network.requestedRoutes).toEqual(['GET /sync/pull']);
   });
 
-  it('sends no derived column or file path', async () => {
+  test('sends no derived column or file path', async () => {
     await phone.addPhoto(project.id, 'photo-1');
     await phone.syncRecords();
     const [{ data }] = await server.listRecords('photo');
@@ -76,7 +76,7 @@ describe('transfer', () => {
     );
   });
 
-  it('shows a child that arrived before its parent once the parent arrives', async () => {
+  test('shows a child that arrived before its parent once the parent arrives', async () => {
     const [projectRecord] = await server.listRecords('project');
     await server.restoreSpace([buildSyncPart(part)]);
     await tablet.syncRecords();
@@ -89,7 +89,7 @@ describe('transfer', () => {
 describe('conflicts', () => {
   beforeEach(() => tablet.syncRecords());
 
-  it('keeps the later edit although it is pushed first', async () => {
+  test('keeps the later edit although it is pushed first', async () => {
     await renamePart(phone, 'Earlier');
     tablet.database.clock.advanceBy(1000);
     await renamePart(tablet, 'Later');
@@ -97,14 +97,14 @@ describe('conflicts', () => {
     expect([await readPartName(phone), await readPartName(tablet)]).toEqual(['Later', 'Later']);
   });
 
-  it('lets a device with a slow clock overwrite what it has pulled', async () => {
+  test('lets a device with a slow clock overwrite what it has pulled', async () => {
     tablet.database.clock.advanceBy(-86_400_000);
     await renamePart(tablet, 'Slow clock');
     await syncInTurn(tablet, phone);
     expect(await readPartName(phone)).toBe('Slow clock');
   });
 
-  it("keeps the losing edit in the part's history", async () => {
+  test("keeps the losing edit in the part's history", async () => {
     await phone.database.write((transaction) => updateParts(transaction, [part.id], { supplier: 'Swap meet' }));
     tablet.database.clock.advanceBy(1000);
     await renamePart(tablet, 'Later');
@@ -115,21 +115,21 @@ describe('conflicts', () => {
 });
 
 describe('the outbox', () => {
-  it.each(['onRequest', 'onResponse'])('keeps an edit when the push is dropped %s', async (hookName) => {
+  test.each(['onRequest', 'onResponse'])('keeps an edit when the push is dropped %s', async (hookName) => {
     await renamePart(phone, 'Starter');
     phone.network[hookName] = dropRoutes(/push/);
     await expect(phone.syncRecords()).rejects.toMatchObject({ failure: 'unreachable' });
     expect(await phone.countOutboxRows()).toBe(1);
   });
 
-  it('sends an edit that was made during a push', async () => {
+  test('sends an edit that was made during a push', async () => {
     await renamePart(phone, 'Before');
     runDuringNextPush(phone, () => renamePart(phone, 'During'));
     await syncInTurn(phone, tablet);
     expect(await readPartName(tablet)).toBe('During');
   });
 
-  it('sends deletions ahead of older records that exceed the quota', async () => {
+  test('sends deletions ahead of older records that exceed the quota', async () => {
     await phone.addPhoto(project.id, 'photo-1', 'x'.repeat(1_000_000));
     await phone.syncAll();
     server.limits.spaceQuotaBytes = (await server.getSpace()).usedBytes;
@@ -141,7 +141,7 @@ describe('the outbox', () => {
 });
 
 describe('a record that cannot be pushed', () => {
-  it.each([
+  test.each([
     ['is over 2 MiB', { id: 'huge', notes: 'x'.repeat(3_000_000) }],
     ['has an id that the server rejects', { id: 'has spaces' }],
   ])('is set aside without blocking the others when it %s', async (_description, overrides) => {
@@ -154,7 +154,7 @@ describe('a record that cannot be pushed', () => {
     expect(await server.listRecords('part')).toHaveLength(2);
   });
 
-  it('leaves the list once a later version is accepted', async () => {
+  test('leaves the list once a later version is accepted', async () => {
     for (const notes of ['x'.repeat(70_000), 'Short']) {
       await phone.updateRecord('part', part.id, { notes });
       await phone.syncRecords();
@@ -169,12 +169,12 @@ describe('an invalid pulled record', () => {
     await tablet.syncRecords();
   });
 
-  it('is set aside without blocking the others', async () => {
+  test('is set aside without blocking the others', async () => {
     expect(await tablet.listRejections()).toMatchObject([{ direction: 'pull', id: 'invalid' }]);
     expect(await readPartName(tablet)).toBe('Alternator');
   });
 
-  it('leaves the list once a valid version arrives', async () => {
+  test('leaves the list once a valid version arrives', async () => {
     await server.pushRecords([buildSyncPart({ ...part, id: 'invalid', updatedAt: FUTURE })]);
     await tablet.syncRecords();
     expect(await tablet.listRejections()).toEqual([]);
@@ -182,7 +182,7 @@ describe('an invalid pulled record', () => {
 });
 
 describe('the cursor', () => {
-  it.each([/INTO "parts"/, /into "localValues"/])('stays when a write matching %s fails', async (pattern) => {
+  test.each([/INTO "parts"/, /into "localValues"/])('stays when a write matching %s fails', async (pattern) => {
     await tablet.syncRecords();
     await renamePart(phone, 'Starter');
     await phone.syncRecords();
@@ -195,7 +195,7 @@ describe('the cursor', () => {
     expect(await readPartName(tablet)).toBe('Starter');
   });
 
-  it('stays, and nothing is pushed, on a greater schemaVersion', async () => {
+  test('stays, and nothing is pushed, on a greater schemaVersion', async () => {
     const cursor = await phone.database.read(syncCursor.read);
     await server.pushRecords([{ ...buildSyncPart({ ...part, id: 'newer' }), schemaVersion: 2 }]);
     await renamePart(phone, 'Starter');
@@ -207,7 +207,7 @@ describe('the cursor', () => {
 });
 
 describe('a new epoch', () => {
-  it('refills an emptied server with every record and tombstone', async () => {
+  test('refills an emptied server with every record and tombstone', async () => {
     await phone.deletePermanently('part', part.id);
     await syncInTurn(phone, phone);
     const expectedRecords = await readAllSyncRecords(phone.database);
@@ -216,14 +216,14 @@ describe('a new epoch', () => {
     expect(await readAllSyncRecords(tablet.database)).toEqual(expectedRecords);
   });
 
-  it('pulls the records that lie before the old cursor', async () => {
+  test('pulls the records that lie before the old cursor', async () => {
     await phone.syncRecords();
     await server.restoreSpace([buildSyncPart({ ...part, name: 'Restored', updatedAt: FUTURE })]);
     await phone.syncRecords();
     expect(await readPartName(phone)).toBe('Restored');
   });
 
-  it('fails the cycle when it starts between the pull and the push', async () => {
+  test('fails the cycle when it starts between the pull and the push', async () => {
     await renamePart(phone, 'Starter');
     runDuringNextPush(phone, () => server.restoreSpace([]));
     await expect(phone.syncRecords()).rejects.toMatchObject({ failure: 'serverError' });
@@ -231,11 +231,11 @@ describe('a new epoch', () => {
 });
 
 describe('the entitlement', () => {
-  it('is pushed', async () => {
+  test('is pushed', async () => {
     expect(await server.listRecords('entitlement')).toMatchObject([{ data: { tier: 'pro' } }]);
   });
 
-  it('is ignored when pulled', async () => {
+  test('is ignored when pulled', async () => {
     await tablet.syncRecords();
     expect((await tablet.database.read(cachedEntitlement.read)).tier).toBe('free');
     expect(await tablet.listRejections()).toEqual([]);

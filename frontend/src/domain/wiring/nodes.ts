@@ -15,7 +15,7 @@ export const FONT_SIZES = { title: 14, pin: 12, note: 13, wireLabel: 10 };
 export const NODE_PADDING = 12;
 export const PIN_TEXT_INSET = 16;
 export const HEADER_HEIGHT = 32;
-export const PIN_PITCH = 32;
+const PIN_PITCH = 32;
 export const NOTE_LINE_HEIGHT = 18;
 
 const MIN_COMPONENT_WIDTH = 128;

@@ -41,13 +41,13 @@ async function changePartOnTablet(changes) {
 }
 
 describe('the Sync switch', () => {
-  it('syncs and shows the time', async () => {
+  test('syncs and shows the time', async () => {
     await openSettings();
     await pressControl('switch', 'Sync');
     expect(await screen.findByText(/^Last synced Jan 7, 2027, 12:00/)).toBeOnTheScreen();
   });
 
-  it('opens the Pro screen on the free tier', async () => {
+  test('opens the Pro screen on the free tier', async () => {
     phone = await createTestDevice(server, { tier: 'free' });
     await openSettings();
     await pressControl('switch', /^Sync/);
@@ -55,7 +55,7 @@ describe('the Sync switch', () => {
     expect(phone.network.requestedRoutes).toEqual([]);
   });
 
-  it('is replaced by a note in a build without a server', async () => {
+  test('is replaced by a note in a build without a server', async () => {
     await openSettings({ syncBaseUrl: null });
     expect(screen.getByText('This build of the app has no sync server.')).toBeOnTheScreen();
     expect(screen.queryByRole('switch', { name: 'Sync' })).toBeNull();
@@ -65,7 +65,7 @@ describe('the Sync switch', () => {
 describe('with sync on', () => {
   beforeEach(connectPhone);
 
-  it('counts pending changes until the network returns', async () => {
+  test('counts pending changes until the network returns', async () => {
     await phone.updateRecord('part', part.id, { name: 'Starter' });
     phone.network.isOnline = false;
     const { networkMonitor } = await openSettings();
@@ -77,7 +77,7 @@ describe('with sync on', () => {
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   });
 
-  it('shows a pulled change in the open screen on foreground', async () => {
+  test('shows a pulled change in the open screen on foreground', async () => {
     await renderApp(phone.database, phone.services);
     await openProject();
     await changePartOnTablet({ name: 'Starter' });
@@ -87,7 +87,7 @@ describe('with sync on', () => {
     expect(await screen.findByRole('button', { name: /^Starter/ })).toBeOnTheScreen();
   });
 
-  it('pushes a form edit together with a change that was pulled while typing', async () => {
+  test('pushes a form edit together with a change that was pulled while typing', async () => {
     await renderApp(phone.database, phone.services);
     await openProject();
     await pressButton(/^Alternator/);
@@ -103,9 +103,9 @@ describe('with sync on', () => {
     await waitFor(async () => expect(await server.listRecords('part')).toMatchObject(expectedParts));
   });
 
-  it('schedules a pulled reminder on "Sync now"', async () => {
+  test('schedules a pulled reminder on "Sync now"', async () => {
     const { notifier } = await openSettings();
-    const schedule = jest.spyOn(notifier, 'schedule');
+    notifier.permission = 'granted';
     await pressButton(/Up to date/);
     const fields = {
       projectId: project.id,
@@ -119,10 +119,10 @@ describe('with sync on', () => {
 
     await pressButton('Sync now');
 
-    await waitFor(() => expect(schedule.mock.lastCall).toContain('Retorque'));
+    await waitFor(() => expect(notifier.pendingNotifications).toMatchObject([{ title: 'Retorque' }]));
   });
 
-  it('reconnects with a new code after a 403', async () => {
+  test('reconnects with a new code after a 403', async () => {
     await server.deleteSpace();
     await openSettings();
     await pressButton(/Sync stopped/);
@@ -133,7 +133,7 @@ describe('with sync on', () => {
     expect(await screen.findByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
   });
 
-  it('lists a record that was set aside', async () => {
+  test('lists a record that was set aside', async () => {
     await phone.updateRecord('part', part.id, { notes: 'x'.repeat(70_000) });
     await openSettings();
 
@@ -143,7 +143,7 @@ describe('with sync on', () => {
     expect(await screen.findByText('Alternator')).toBeOnTheScreen();
   });
 
-  it('deletes the synced data after a confirmation', async () => {
+  test('deletes the synced data after a confirmation', async () => {
     await openSettings();
     await pressButton(/Up to date/);
 
@@ -154,7 +154,7 @@ describe('with sync on', () => {
     expect((await server.getSpace()).isRevoked).toBe(true);
   });
 
-  it('restores a part whose build was deleted elsewhere into another build', async () => {
+  test('restores a part whose build was deleted elsewhere into another build', async () => {
     const targetProject = await insertProject(phone.database, { name: 'Shop truck' });
     const orphan = await insertPart(phone.database, project.id, { name: 'Fuel pump' });
     await tablet.deletePermanently('project', project.id);
@@ -171,7 +171,7 @@ describe('with sync on', () => {
   });
 });
 
-it('pauses sync when Pro has lapsed', async () => {
+test('pauses sync when Pro has lapsed', async () => {
   phone = await createTestDevice(server, { tier: 'free' });
   await phone.database.write((transaction) => isSyncEnabled.write(transaction, true));
   await openSettings();
@@ -186,7 +186,7 @@ describe('Join', () => {
     await pressButton(/^Join/);
   });
 
-  it('joins with a scanned code only after the confirmation', async () => {
+  test('joins with a scanned code only after the confirmation', async () => {
     await pressButton('Scan its code');
     await scanQrCode(formatPairingCode(TOKEN));
     expect(phone.network.requestedRoutes).toEqual([]);
@@ -197,14 +197,14 @@ describe('Join', () => {
     expect(await phone.findRecord('part', part.id)).toEqual(part);
   });
 
-  it('explains a typo under the field', async () => {
+  test('explains a typo under the field', async () => {
     await fillField('Pairing code', formatPairingCode(TOKEN).replace('0', '1'));
     await pressButton('Join');
     expect(await screen.findByText('This code has a typo. Check it against your other device.')).toBeOnTheScreen();
   });
 });
 
-it('resumes iCloud with a changed account only after the confirmation', async () => {
+test('resumes iCloud with a changed account only after the confirmation', async () => {
   const cloudMirror = new FakeCloudMirror(createFakeFileStore(), phone.fileStore);
   await openSettings({ syncBaseUrl: null, cloudMirror });
   await pressControl('switch', 'Sync');

@@ -13,7 +13,7 @@ jest.mock('expo-file-system', () => ({
 const options = { headers: { Authorization: 'Bearer token' }, signal: new AbortController().signal, onProgress() {} };
 const request = { url: 'fake://server/media/1', fileUri: 'file:///1.jpg', ...options };
 
-it('uploads with PUT in a foreground session', async () => {
+test('uploads with PUT in a foreground session', async () => {
   mockUpload.mockResolvedValue({ status: 204, body: '', headers: {} });
   await deviceFileTransfer.uploadFile(request);
   expect(mockUpload).toHaveBeenLastCalledWith(request.url, {
@@ -23,12 +23,12 @@ it('uploads with PUT in a foreground session', async () => {
   });
 });
 
-it('returns the status of a refused upload', async () => {
+test('returns the status of a refused upload', async () => {
   mockUpload.mockResolvedValue({ status: 507, body: '', headers: {} });
   expect(await deviceFileTransfer.uploadFile(request)).toBe(507);
 });
 
-it('downloads over an existing file', async () => {
+test('downloads over an existing file', async () => {
   await deviceFileTransfer.downloadFile(request);
   expect(File.downloadFileAsync.mock.lastCall).toMatchObject([
     request.url,
@@ -37,7 +37,7 @@ it('downloads over an existing file', async () => {
   ]);
 });
 
-it('rejects a refused download', async () => {
+test('rejects a refused download', async () => {
   File.downloadFileAsync.mockRejectedValueOnce(new Error('Unable to download a file: response has status 404'));
   await expect(deviceFileTransfer.downloadFile(request)).rejects.toThrow('404');
 });

@@ -7,7 +7,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 const OFFLINE = { type: 'NONE', isConnected: false, isInternetReachable: false };
 const WIFI = { type: 'WIFI', isConnected: true, isInternetReachable: true };
 
-it.each([
+test.each([
   ['a lost connection', [OFFLINE], 0],
   ['a repeated state', [WIFI, WIFI], 1],
   ['a reconnection', [WIFI, OFFLINE, WIFI], 2],

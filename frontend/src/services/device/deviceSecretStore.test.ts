@@ -10,17 +10,17 @@ jest.mock('expo-secure-store', () => ({
 
 const secretStore = createDeviceSecretStore('fendertag');
 
-it('stores a secret so that it does not move to another device', async () => {
+test('stores a secret so that it does not move to another device', async () => {
   await secretStore.writeSecret('syncToken', 'token');
   expect(setItemAsync).toHaveBeenCalledWith('fendertag.syncToken', 'token', { keychainAccessible: 'this device only' });
 });
 
-it('reads a missing secret as null', async () => {
+test('reads a missing secret as null', async () => {
   getItemAsync.mockResolvedValue(null);
   expect(await secretStore.readSecret('syncToken')).toBeNull();
 });
 
-it('does not take a failed read for a missing secret', async () => {
+test('does not take a failed read for a missing secret', async () => {
   getItemAsync.mockRejectedValue(new Error('User interaction is not allowed.'));
   await expect(secretStore.readSecret('syncToken')).rejects.toThrow('not allowed');
 });
