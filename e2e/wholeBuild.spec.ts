@@ -81,7 +81,7 @@ test('a reminder set from a task is listed with its build', async ({ page }) => 
   await openTab(page, 'Board');
   await pressButtons(page, 'Add task');
   await fillFields(page, { Title: 'Bleed the brakes' });
-  await pressButtons(page, 'Save', 'Bleed the brakes menu', 'Remind me', 'Save', 'Back');
+  await pressButtons(page, 'Save', 'Menu for Bleed the brakes', 'Remind me', 'Save', 'Back');
 
   await openTab(page, 'Reminders');
 

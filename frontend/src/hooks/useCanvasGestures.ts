@@ -45,6 +45,7 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
   useEffect(() => targets.set(listDragTargets(layout)), [targets, layout]);
   /** Where the finger went down, or null once the touch can no longer start a drag. */
   const touchStart = useSharedValue<Point | null>(null);
+  const pinchFocus = useSharedValue<Point>({ x: 0, y: 0 });
   const activeDrag = useSharedValue<Drag | null>(null);
   /** The viewport of the latest redraw while a pan or pinch is in progress, and null otherwise. */
   const requestedViewport = useSharedValue<Viewport | null>(null);
@@ -113,9 +114,13 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
       });
 
     const pinch = Gesture.Pinch()
-      .onChange(({ focalX, focalY, scaleChange }) => {
+      // The origin of `focalX` and `focalY` differs between platforms; touch positions are always the view's.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (first && second) pinchFocus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => {
         cancelDrag();
-        moveViewport(zoomViewport(liveViewport.get(), { x: focalX, y: focalY }, scaleChange));
+        moveViewport(zoomViewport(liveViewport.get(), pinchFocus.get(), scaleChange));
       })
       .onEnd(() => finishViewportMove());
 
@@ -138,6 +143,7 @@ export function useCanvasGestures(viewport: CanvasViewport, layout: DiagramLayou
     onDrop,
     onNodeDrag,
     onTap,
+    pinchFocus,
     requestedViewport,
     requestRedraw,
     targets,

@@ -75,7 +75,7 @@ export function CategoryRow({ category: { id, name }, partCount, otherCategories
                 />
               </>
             )}
-            <MenuButton label={`${name} menu`} title={name} items={menuItems} />
+            <MenuButton label={`Menu for ${name}`} title={name} items={menuItems} />
           </View>
         }
       />

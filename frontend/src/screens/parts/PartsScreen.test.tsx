@@ -63,7 +63,7 @@ test('a bulk status change writes a history entry on each part', async () => {
 test('Undo after deleting a category moves its parts back', async () => {
   await pressButton('Project menu');
   await pressButton('Categories');
-  await pressButton('Engine menu');
+  await pressButton('Menu for Engine');
   await pressButton('Delete');
   await pressControl('radio', 'Body');
 
