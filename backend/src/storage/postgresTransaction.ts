@@ -9,8 +9,9 @@ export function createSpaceTransaction(orm: NodePgDatabase, space: Space): Space
     space,
 
     async upsertRecords(batch, firstStoredAtMs) {
+      // No validated field or serialized JSON holds a newline, and joining is far cheaper than escaping an array.
       const bindColumn = (field: keyof SerializedRecord) =>
-        sql`${sql.param(batch.map((record) => record[field]))}::text[]`;
+        sql`string_to_array(${batch.map((record) => record[field]).join('\n')}, chr(10))`;
       const { rows } = await orm.execute<{ index: number; addedBytes: number }>(sql`
         INSERT INTO records (space_id, type, id, updated_at, change_id, json, stored_at_ms)
         SELECT ${space.id}, type, id, updated_at, change_id, json, ${firstStoredAtMs}::bigint + row_number - 1
