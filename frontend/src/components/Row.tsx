@@ -114,5 +114,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.medium,
   },
-  detailValue: { flexShrink: 1 },
+  detailValue: { maxWidth: '100%' },
 }));

@@ -1,6 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../domain/text';
+import { useLayout } from '../hooks/useLayout';
 import { Input } from './form/Input';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -14,11 +15,12 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText, style }: SearchFieldProps) {
+  const { isCompact } = useLayout();
   return (
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isCompact ? 'Search' : label}
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_NAME_LENGTH}

@@ -11,15 +11,19 @@ export interface Layout {
   contentWidth: number;
   /** True in garage mode, on the narrowest phones and with large system text. */
   isSingleColumn: boolean;
+  /** True in garage mode on the narrowest phones, where a row cannot fit text between two other elements. */
+  isCompact: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const { sizes, spacing, isGarage } = useAppTheme();
   const contentPadding = Math.max(spacing.large, (width - sizes.maxContentWidth) / 2);
+  const isNarrow = width / fontScale < MIN_MULTI_COLUMN_WIDTH;
   return {
     contentPadding,
     contentWidth: width - 2 * contentPadding,
-    isSingleColumn: isGarage || width / fontScale < MIN_MULTI_COLUMN_WIDTH,
+    isSingleColumn: isGarage || isNarrow,
+    isCompact: isGarage && isNarrow,
   };
 }

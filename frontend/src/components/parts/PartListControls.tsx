@@ -6,6 +6,7 @@ import { countActiveFilters } from '../../domain/partFilter';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyles } from '../../theme/createStyles';
+import { useAppTheme } from '../../theme/themes';
 import { Button } from '../Button';
 import { Chip, ChipScroller } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -26,6 +27,7 @@ export function PartListControls({ query, list, onChangeQuery, onStartSelection 
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const { isSingleColumn } = useLayout();
+  const { isGarage } = useAppTheme();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { projectId, filter, searchQuery } = query;
   const filterCount = countActiveFilters(filter);
@@ -63,21 +65,24 @@ export function PartListControls({ query, list, onChangeQuery, onStartSelection 
           <Button variant="secondary" {...donorsAction} style={styles.donorsButton} />
         )}
       </HorizontalStack>
-      <ChipScroller>
-        <Chip
-          label={`All ${formatNumber(partCount)}`}
-          isSelected={filter.categoryIds.length === 0}
-          onPress={() => selectCategories([])}
-        />
-        {list.categoryTotals.map((totals) => (
+      {/* Garage mode needs the height for rows; the filter sheet has the categories too. */}
+      {!isGarage && (
+        <ChipScroller>
           <Chip
-            key={totals.categoryId}
-            label={`${totals.name} ${formatNumber(totals.partCount)}`}
-            isSelected={filter.categoryIds.includes(totals.categoryId)}
-            onPress={() => selectCategories([totals.categoryId])}
+            label={`All ${formatNumber(partCount)}`}
+            isSelected={filter.categoryIds.length === 0}
+            onPress={() => selectCategories([])}
           />
-        ))}
-      </ChipScroller>
+          {list.categoryTotals.map((totals) => (
+            <Chip
+              key={totals.categoryId}
+              label={`${totals.name} ${formatNumber(totals.partCount)}`}
+              isSelected={filter.categoryIds.includes(totals.categoryId)}
+              onPress={() => selectCategories([totals.categoryId])}
+            />
+          ))}
+        </ChipScroller>
+      )}
       {isFilterOpen && (
         <PartFilterSheet
           query={query}

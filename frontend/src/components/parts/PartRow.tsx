@@ -32,8 +32,8 @@ export function describePartOrigin({ donor, partNumber, supplier, box }: PartSum
 
 export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLongPress }: PartRowProps) {
   const styles = useStyles();
-  const { formatNumber } = useFormatters();
-  const { isSingleColumn } = useLayout();
+  const { formatMoney, formatNumber } = useFormatters();
+  const { isSingleColumn, isCompact } = useLayout();
   const price = getPartPrice(part);
   const statusText = (
     <Text variant="detail" color={TONES[STATUS_TONES[part.status]].content}>
@@ -47,10 +47,11 @@ export const PartRow = memo(function PartRow({ part, isSelected, onPress, onLong
       aria-checked={isSelected}
       title={part.quantity === 1 ? part.name : `${part.name} × ${formatNumber(part.quantity)}`}
       subtitle={isSingleColumn ? statusText : describePartOrigin(part)}
+      caption={price && isCompact ? formatMoney(price) : undefined}
       leading={isSelected === undefined ? <PartThumbnail part={part} /> : <SelectionMark isSelected={isSelected} />}
       trailing={
         <VerticalStack gap="tiny" style={styles.trailing}>
-          {price && <MoneyText variant={isSingleColumn ? 'label' : 'row'} amounts={[price]} />}
+          {price && !isCompact && <MoneyText variant={isSingleColumn ? 'label' : 'row'} amounts={[price]} />}
           {!isSingleColumn && <StatusBadge status={part.status} />}
         </VerticalStack>
       }

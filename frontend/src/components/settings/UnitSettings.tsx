@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { LENGTH_UNITS } from '../../domain/settings';
 import { WEIGHT_UNITS } from '../../domain/weight';
+import { useLayout } from '../../hooks/useLayout';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { useSetting } from '../../store/settingsStore';
 import { Chip, ChipGroup } from '../Chip';
@@ -26,6 +27,7 @@ function UnitChips<Unit extends string>({ units, selectedUnit, onSelect }: UnitC
 }
 
 export function UnitSettings() {
+  const { isCompact } = useLayout();
   const updateSettings = useUpdateSettings();
   const lengthUnit = useSetting('lengthUnit');
   const weightUnit = useSetting('weightUnit');
@@ -35,7 +37,7 @@ export function UnitSettings() {
     <>
       <SettingsSection title="Units">
         <Row
-          icon="resize-outline"
+          icon={isCompact ? undefined : 'resize-outline'}
           title="Length"
           trailing={
             <UnitChips
@@ -46,7 +48,7 @@ export function UnitSettings() {
           }
         />
         <Row
-          icon="barbell-outline"
+          icon={isCompact ? undefined : 'barbell-outline'}
           title="Weight"
           trailing={
             <UnitChips

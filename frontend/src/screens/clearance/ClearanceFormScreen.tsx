@@ -55,8 +55,14 @@ function ClearanceForm({ title, projectId, check }: ClearanceFormProps) {
       primaryAction={{ label: 'Save', onPress: () => submitForm(saveCheck) }}
     >
       <FieldRow>
-        <TextField control={control} name="pointA" label="Point A" placeholder="Header" autoFocus={!check} />
-        <TextField control={control} name="pointB" label="Point B" placeholder="steering box" autoCapitalize="none" />
+        <TextField control={control} name="pointA" label="Point A" placeholder="Such as header" autoFocus={!check} />
+        <TextField
+          control={control}
+          name="pointB"
+          label="Point B"
+          placeholder="Such as steering box"
+          autoCapitalize="none"
+        />
       </FieldRow>
       <LengthFields control={control} />
       <ResultField control={control} />
