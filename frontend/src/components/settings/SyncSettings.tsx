@@ -42,7 +42,8 @@ export function SyncSettings() {
         />
       )}
       {hasRemote && status && <StatusRow status={status} />}
-      {syncBaseUrl !== null && (isConnected ? <AddDeviceRow /> : <JoinRow />)}
+      {syncBaseUrl !== null && isConnected && <AddDeviceRow />}
+      {syncBaseUrl !== null && <JoinRow />}
       {syncBaseUrl === null && (
         <Row
           icon="cloud-offline-outline"
